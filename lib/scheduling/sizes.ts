@@ -4,6 +4,8 @@ export const MAX_PLAYER_COUNT = 20;
 export const MAX_ROUND_COUNT = 30;
 /** Upper bound on the players of one schedule, those who left included. */
 export const MAX_TOTAL_PLAYER_COUNT = 40;
+export const MIN_LEVEL = 1;
+export const MAX_LEVEL = 5;
 
 export type CourtRange = { courtCount: number; minPlayerCount: number; maxPlayerCount: number };
 

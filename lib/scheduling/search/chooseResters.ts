@@ -1,0 +1,90 @@
+import { findMinBy, listIndexes, sumBy } from '@/lib/scheduling/arrays';
+import type { Team } from '@/lib/scheduling/types';
+
+export type RestCandidate = {
+  player: number;
+  restCount: number;
+  restsInAdjacentRound: boolean;
+  preference: 'rest' | 'none' | 'play';
+};
+
+/** A single player, or a fixed pair, which plays and rests as one. */
+type Unit = RestCandidate[];
+
+export type RestChoice = {
+  /** The pairs come first, so that each fills one team. */
+  playing: number[];
+  resting: number[];
+  /** The fixed pairs that stay together in this round. */
+  pairs: Team[];
+};
+
+const PREFERENCE_RANKS = { rest: -1e6, none: 0, play: 1e6 };
+
+/** The lowest rank rests first. */
+function rankPlayer({ preference, restsInAdjacentRound, restCount }: RestCandidate): number {
+  return PREFERENCE_RANKS[preference] + (restsInAdjacentRound ? 1e3 : 0) + restCount;
+}
+
+/** Decides between resting a pair and resting two singles, where equal play outweighs a consecutive rest. */
+function rankForEqualPlay({ preference, restsInAdjacentRound, restCount }: RestCandidate): number {
+  return PREFERENCE_RANKS[preference] + restCount + (restsInAdjacentRound ? 1 / 64 : 0);
+}
+
+function sortUnits(units: Unit[]): Unit[] {
+  return units.sort((a, b) => sumBy(a, rankPlayer) - sumBy(b, rankPlayer));
+}
+
+function listPlayers(units: readonly Unit[]): number[] {
+  return units.flat().map(({ player }) => player);
+}
+
+/** Chooses restingCount of the candidates to rest. The order of candidates breaks ties. */
+export function chooseResters(
+  candidates: readonly RestCandidate[],
+  restingCount: number,
+  fixedPairs: readonly Team[],
+): RestChoice {
+  const { pairs, singles } = groupIntoUnits(candidates, restingCount, fixedPairs);
+  const listRestingUnits = (pairCount: number): Unit[] => [
+    ...pairs.slice(0, pairCount),
+    ...singles.slice(0, restingCount - 2 * pairCount),
+  ];
+  // On a tie the most pairs rest, since singles can fill any later gap.
+  const pairCounts = listIndexes(pairs.length + 1)
+    .filter((pairCount) => 2 * pairCount <= restingCount && restingCount - 2 * pairCount <= singles.length)
+    .reverse();
+  const restingUnits = listRestingUnits(
+    findMinBy(pairCounts, (pairCount) => sumBy(listRestingUnits(pairCount).flat(), rankForEqualPlay)),
+  );
+  return {
+    playing: listPlayers([...pairs, ...singles].filter((unit) => !restingUnits.includes(unit))),
+    resting: listPlayers(restingUnits),
+    pairs: pairs.map(([a, b]) => [a.player, b.player]),
+  };
+}
+
+/** Returns the pairs and the singles among candidates, each in the order in which they are due to rest. */
+function groupIntoUnits(
+  candidates: readonly RestCandidate[],
+  restingCount: number,
+  fixedPairs: readonly Team[],
+): { pairs: Unit[]; singles: Unit[] } {
+  const pairs: Unit[] = [];
+  const singles: Unit[] = [];
+  for (const candidate of candidates) {
+    const fixedPair = fixedPairs.find((pair) => pair.includes(candidate.player));
+    const unit = fixedPair ? candidates.filter(({ player }) => fixedPair.includes(player)) : [candidate];
+    if (unit[0] === candidate) (unit.length === 2 ? pairs : singles).push(unit);
+  }
+  sortUnits(pairs);
+
+  // A lone single has no partner, so the pair that is next to rest splits whenever the single is due to play.
+  if (singles.length === 1) {
+    const singleRank = rankPlayer(singles[0][0]);
+    const isDueToPlay =
+      candidates.filter((candidate) => rankPlayer(candidate) < singleRank).length >= restingCount;
+    if (isDueToPlay) singles.push(...pairs.splice(0, 1)[0].map((candidate) => [candidate]));
+  }
+  return { pairs, singles: sortUnits(singles) };
+}
