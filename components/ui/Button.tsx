@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { usePressGuard } from '@/lib/hooks/usePressGuard';
+import type { ColorName } from '@/lib/theme/colors';
+import { useColors } from '@/lib/theme/ThemeContext';
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
+type ButtonPalette = { background?: ColorName; foreground: ColorName };
+
+const PALETTES: Record<ButtonVariant | 'disabled', ButtonPalette> = {
+  primary: { background: 'accent', foreground: 'onAccent' },
+  secondary: { background: 'surfaceRaised', foreground: 'text' },
+  danger: { background: 'dangerSoft', foreground: 'danger' },
+  plain: { foreground: 'textSecondary' },
+  disabled: { background: 'surfaceRaised', foreground: 'textSecondary' },
+};
+
+type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** Ignores the second press of a double tap. */
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isBusy = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const guardPress = usePressGuard(DOUBLE_TAP_INTERVAL_MS);
+  const { background, foreground } = PALETTES[isDisabled ? 'disabled' : variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => guardPress(onPress)}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[foreground]} />}
+      {!isBusy && icon && <Icon name={icon} size={isCompact ? 14 : 18} color={foreground} />}
+      <Text variant={isCompact ? 'buttonSmall' : 'button'} color={foreground} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  compact: {
+    minHeight: MIN_TOUCH_SIZE,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
+
+type ConfirmSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+          <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
+        </>
+      }
+    >
+      <Text color="textSecondary">{message}</Text>
+    </Sheet>
+  );
+}

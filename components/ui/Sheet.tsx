@@ -1,0 +1,113 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useSheetCountStore } from './useSheetCountStore';
+import { useBackButton } from '@/lib/hooks/useBackButton';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { standardTiming } from '@/lib/theme/motion';
+import { spacing } from '@/lib/theme/tokens';
+
+const ENTER_DISTANCE = 48;
+
+type SheetProps = {
+  title: string;
+  onClose: () => void;
+  /** Stays in view between the title and the scrolling body. */
+  toolbar?: ReactNode;
+  /** Stays in view below the scrolling body. */
+  footer?: ReactNode;
+  /** Takes the full height, so that content of changing length does not move the controls. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+};
+
+/**
+ * A bottom sheet that is open while mounted. Render it as a later sibling of Screen. It is an overlay rather
+ * than a native modal, so that toasts show above it and one sheet can replace another at once.
+ */
+export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const visibility = useSharedValue(0);
+  const scrimAnimation = useAnimatedStyle(() => ({ opacity: visibility.get() }));
+  const panelAnimation = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - visibility.get()) * ENTER_DISTANCE }],
+  }));
+
+  useBackButton(onClose);
+  useEffect(() => {
+    visibility.set(withTiming(1, standardTiming));
+    useSheetCountStore.setState((sheetCount) => sheetCount + 1);
+    return () => {
+      Keyboard.dismiss();
+      useSheetCountStore.setState((sheetCount) => sheetCount - 1);
+    };
+  }, [visibility]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimAnimation]}>
+        <Pressable onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            isFullHeight && styles.fullHeight,
+            { paddingBottom: insets.bottom },
+            panelAnimation,
+          ]}
+        >
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
+          </View>
+          {toolbar && <View style={styles.bar}>{toolbar}</View>}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  fullHeight: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.gutter },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+}));
