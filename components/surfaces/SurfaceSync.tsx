@@ -1,0 +1,3 @@
+export function SurfaceSync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeatherButton(): null {
+  return null;
+}

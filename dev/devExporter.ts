@@ -1,0 +1,5 @@
+import type { Exporter } from '@/lib/services/Exporter';
+
+export function createDevExporter(): Exporter {
+  return {};
+}

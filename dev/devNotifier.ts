@@ -1,0 +1,5 @@
+import type { Notifier } from '@/lib/services/Notifier';
+
+export function createDevNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WeatherServices } from '@/lib/services/WeatherServices';
+
+export function createDevWeatherServices(): WeatherServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AdSlot } from '@/lib/services/AdSlot';
+
+export function createFakeAdSlot(): AdSlot {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Billing } from '@/lib/services/Billing';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetBridge } from '@/lib/services/WidgetBridge';
+
+export function createFakeWidgetBridge(): WidgetBridge {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Scenario } from './Scenario';
+
+export const homeScenarios: Scenario[] = [{ name: 'first-launch', route: '/' }];

@@ -1,0 +1,5 @@
+import type { WeatherServices } from '@/lib/services/WeatherServices';
+
+export function createFakeWeatherServices(): WeatherServices {
+  return {};
+}
