@@ -1,5 +1,6 @@
-import type { WeatherServices } from '@/lib/services/WeatherServices';
+import { createDevWeatherServices, type SimulatedWeatherServices } from '@/dev/devWeatherServices';
 
-export function createFakeWeatherServices(): WeatherServices {
-  return {};
+/** The dev stand-in without its delays. */
+export function createFakeWeatherServices(): SimulatedWeatherServices {
+  return createDevWeatherServices({ positionDelayMs: 0, responseDelayMs: 0 });
 }
