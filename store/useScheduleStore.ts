@@ -78,3 +78,12 @@ export async function deleteSchedule(id: number): Promise<void> {
   if (id === schedule?.id) await openNewestSchedule(earlierIds);
   else useScheduleStore.setState({ earlierIds: earlierIds.filter((earlierId) => earlierId !== id) });
 }
+
+/** Makes an earlier schedule the current one, under a new id. */
+export function resumeSchedule(schedule: Schedule): void {
+  useScheduleStore.setState(({ earlierIds }) => ({
+    earlierIds: earlierIds.filter((id) => id !== schedule.id),
+  }));
+  addSchedule({ ...schedule, id: getNextScheduleId() });
+  getRepository().removeValue(getScheduleName(schedule.id));
+}

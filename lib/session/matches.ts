@@ -23,7 +23,7 @@ export function listMatchPlayers(match: Match): PlayerKey[] {
 }
 
 export function findPlayerMatch(round: Round, key: PlayerKey): Match | undefined {
-  return round.matches.find((match) => listMatchPlayers(match).includes(key));
+  return round.matches.find(({ teamA, teamB }) => teamA.includes(key) || teamB.includes(key));
 }
 
 /** Returns the number of courts that any round of schedule uses. */

@@ -5,6 +5,7 @@ import {
   getPlayerIndex,
 } from './playerIndexes';
 import { listActivePlayers } from './players';
+import { isRoundStarted } from './progress';
 import type { PlayerKey, Round, Schedule, ScheduleSettings } from './types';
 import { generateSchedule } from '@/lib/scheduling/generateSchedule';
 import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
@@ -58,4 +59,15 @@ export async function planRounds(
       : convertFromPlannedRound(players, plannedRounds[index], round.sittingOut),
   );
   return { ...schedule, seed, rounds };
+}
+
+/** Empties the rounds in which no match has started. Players who are still here keep their sit-outs. */
+export function clearUnstartedRounds(schedule: Schedule): Schedule {
+  const activeKeys = listActivePlayers(schedule).map((player) => player.key);
+  const rounds = schedule.rounds.map((round) =>
+    isRoundStarted(round)
+      ? round
+      : createEmptyRound(round.sittingOut.filter((key) => activeKeys.includes(key))),
+  );
+  return { ...schedule, rounds };
 }

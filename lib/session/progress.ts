@@ -1,5 +1,5 @@
 import { listRunningMatches, type Positioned } from './matches';
-import type { Match, MatchPosition, Round, Schedule } from './types';
+import type { Match, MatchPosition, PlayerKey, Round, Schedule } from './types';
 
 function findRoundWithState({ rounds }: Schedule, state: Match['state']): number | undefined {
   const roundIndex = rounds.findIndex((round) => round.matches.some((match) => match.state === state));
@@ -55,4 +55,9 @@ export function listCourtMatches(schedule: Schedule): Positioned<Match>[] {
   const matches = [...currentMatches, ...listRunningMatches(schedule)];
   const matchByCourt = new Map(matches.map((match) => [match.courtIndex, match]));
   return [...matchByCourt.values()].sort((a, b) => a.courtIndex - b.courtIndex);
+}
+
+/** Returns the players who are to sit out a round that has not started. */
+export function listPendingSitOuts({ rounds }: Schedule): PlayerKey[] {
+  return [...new Set(rounds.filter((round) => !isRoundStarted(round)).flatMap((round) => round.sittingOut))];
 }

@@ -1,6 +1,6 @@
 import type { Gender } from '@/lib/scheduling/types';
 
-/** A member's id, "#n" in number mode, or "guest-n" for a name added during a session. */
+/** A member's id, "#n" in number mode, or "guest-…" for a name added during a session. */
 export type PlayerKey = string;
 
 /** A copy of a player's details, so that later roster edits do not change the schedule. */
