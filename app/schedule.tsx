@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { MissingSchedule } from '@/components/schedule/MissingSchedule';
+import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
+import { useScheduleStore } from '@/store/useScheduleStore';
 
-export default function Route(): ReactElement {
-  return (
-    <Screen>
-      <Text variant="title" role="heading">
-        schedule
-      </Text>
-    </Screen>
+export default function ScheduleRoute(): ReactElement {
+  const schedule = useScheduleStore((state) => state.schedule);
+  return schedule ? (
+    <ScheduleScreen key={schedule.id} schedule={schedule} />
+  ) : (
+    <MissingSchedule reason="empty" />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +23,8 @@ const PALETTES: Record<ButtonVariant | 'disabled', ButtonPalette> = {
 
 type ButtonProps = {
   label: string;
+  /** A smaller second line. */
+  detail?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -36,6 +38,7 @@ type ButtonProps = {
 /** Ignores the second press of a double tap. */
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   icon,
@@ -63,9 +66,22 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {!isBusy && icon && <Icon name={icon} size={isCompact ? 14 : 18} color={foreground} />}
-      <Text variant={isCompact ? 'buttonSmall' : 'button'} color={foreground} isCentered style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          variant={isCompact ? 'buttonSmall' : 'button'}
+          color={foreground}
+          isCentered
+          numberOfLines={isCompact ? 1 : undefined}
+          adjustsFontSizeToFit={isCompact}
+        >
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="label" color={foreground} isCentered maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -11,6 +11,8 @@ type ConfirmSheetProps = {
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Details below the message. */
+  children?: ReactNode;
 };
 
 export function ConfirmSheet({
@@ -20,6 +22,7 @@ export function ConfirmSheet({
   isDestructive,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -34,6 +37,7 @@ export function ConfirmSheet({
       }
     >
       <Text color="textSecondary">{message}</Text>
+      {children}
     </Sheet>
   );
 }

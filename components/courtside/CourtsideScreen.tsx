@@ -1,0 +1,89 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MainActionButton } from '@/components/match/MainActionButton';
+import { RoundHeader } from '@/components/match/RoundHeader';
+import { useMatchActions } from '@/components/match/useMatchActions';
+import { AlertBanner } from '@/components/surfaces/AlertBanner';
+import { SessionSummary } from '@/components/tally/SessionSummary';
+import { Screen } from '@/components/ui/Screen';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
+import { getCourtsideLayout } from '@/lib/layout/getCourtsideLayout';
+import { getCurrentRoundIndex, isFinished, listCourtMatches } from '@/lib/session/progress';
+import type { Schedule } from '@/lib/session/types';
+import { spacing } from '@/lib/theme/tokens';
+import { CourtCard } from './CourtCard';
+import { RestingNames } from './RestingNames';
+
+type CourtsideScreenProps = { schedule: Schedule };
+
+export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElement {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { actions, matchSheets } = useMatchActions(schedule);
+  const matches = listCourtMatches(schedule);
+  const [currentRound, nextRound] = schedule.rounds.slice(getCurrentRoundIndex(schedule));
+  const safeHeight = height - insets.top - insets.bottom;
+  const layout = useMemo(
+    () => getCourtsideLayout(schedule.players, matches.length, width, safeHeight),
+    [schedule.players, matches.length, width, safeHeight],
+  );
+
+  return (
+    <>
+      <Screen
+        header={<RoundHeader schedule={schedule} />}
+        footer={
+          <MainActionButton
+            schedule={schedule}
+            actions={actions}
+            finishedAction={{ label: t('common.done'), onPress: () => router.dismissTo('/schedule') }}
+          />
+        }
+      >
+        {isFinished(schedule) ? (
+          <SessionSummary schedule={schedule} />
+        ) : (
+          <View style={styles.courts}>
+            <AlertBanner />
+            {matches.map((match) => (
+              <CourtCard
+                key={match.courtIndex}
+                schedule={schedule}
+                match={match}
+                layout={layout}
+                actions={actions}
+              />
+            ))}
+            <View style={styles.resting}>
+              <RestingNames
+                title={t('schedule.resting')}
+                round={currentRound}
+                labels={layout.labels}
+                color="text"
+              />
+              {nextRound && (
+                <RestingNames
+                  title={t('schedule.restingNext')}
+                  round={nextRound}
+                  labels={layout.labels}
+                  color="textSecondary"
+                />
+              )}
+            </View>
+          </View>
+        )}
+      </Screen>
+      {matchSheets}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  courts: { flexGrow: 1, gap: spacing.sm, marginBottom: -spacing.md },
+  resting: { flexDirection: 'row', gap: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatNames } from '@/components/match/describeMatch';
+import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
+import type { Round } from '@/lib/session/types';
+import { ENDED_OPACITY, spacing } from '@/lib/theme/tokens';
+import { useGridSettings } from './GridContext';
+import { PlayerName } from './PlayerName';
+
+type RestingCellProps = { round: Round; roundIndex: number; isCurrent: boolean };
+
+export function RestingCell({ round, roundIndex, isCurrent }: RestingCellProps): ReactElement {
+  const { t } = useTranslation();
+  const { labels, restLabels, restFontSize, restWidth, areRestsStacked } = useGridSettings().layout;
+  const isDone = round.matches.every((match) => match.state === 'done');
+  return (
+    <View
+      accessible
+      aria-label={t('schedule.restingLabel', {
+        round: roundIndex + 1,
+        names: formatNames(t, round.resting, labels),
+      })}
+      style={[styles.cell, !areRestsStacked && styles.wrapped, { width: restWidth }, isDone && styles.done]}
+    >
+      {round.resting.map((key, index) => (
+        <PlayerName
+          key={index}
+          playerKey={key}
+          label={restLabels[key]}
+          fontSize={restFontSize}
+          color={isCurrent || isDone ? 'text' : 'textSecondary'}
+        />
+      ))}
+      {round.resting.length === 0 && <Text color="textSecondary">–</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: spacing.md },
+  done: { opacity: ENDED_OPACITY },
+});
