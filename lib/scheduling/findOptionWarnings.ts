@@ -3,8 +3,8 @@ import { createHistory } from './history';
 import { createRandom } from './random';
 import { createOpenRounds } from './rounds';
 import { countRounds, getRoundsBefore } from './roundSet';
-import { draftLineups } from './search/draftLineups';
-import type { Lineup } from './search/lineup';
+import { createDrafter } from './search/createDrafter';
+import { toggleLineup, type Lineup } from './search/lineup';
 import { PLAYERS_PER_COURT } from './sizes';
 import type { PairingOptions } from './types';
 
@@ -22,7 +22,12 @@ export function findOptionWarnings(query: WarningQuery): OptionWarning[] {
   const rounds = createOpenRounds(playerCount, courtCount, roundCount);
   const request = { playerCount, rounds, fixedPairs, seed: 0, start1234: false, mixGroups: false };
   const history = createHistory(playerCount);
-  const lineups = [...draftLineups(request, history, createRandom(request.seed))];
+  const draftLineup = createDrafter(request, history, createRandom(request.seed));
+  const lineups = rounds.map((round, roundIndex) => {
+    const lineup = draftLineup(round, roundIndex);
+    toggleLineup(history, lineup);
+    return lineup;
+  });
 
   const warnings: OptionWarning[] = [];
   const hasUnevenGames = rounds.some((_, roundIndex) => {

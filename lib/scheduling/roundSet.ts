@@ -1,11 +1,7 @@
+import { MAX_ROUND_COUNT } from './sizes';
+
 /** A set of round indexes, one bit per round. MAX_ROUND_COUNT rounds fit a small integer. */
 export type RoundSet = number;
-
-export function countRounds(rounds: RoundSet): number {
-  let count = 0;
-  for (let remaining = rounds; remaining !== 0; remaining &= remaining - 1) count++;
-  return count;
-}
 
 export function hasRound(rounds: RoundSet, roundIndex: number): boolean {
   return (rounds & (1 << roundIndex)) !== 0;
@@ -32,3 +28,15 @@ export function getFirstRound(rounds: RoundSet): number {
 export function getLastRound(rounds: RoundSet): number {
   return 31 - Math.clz32(rounds);
 }
+
+/** Returns a function that sums weights[roundIndex] over a set of rounds, with one lookup per 10 rounds. */
+export function createRoundWeigher(weights: readonly number[]): (rounds: RoundSet) => number {
+  const [first, second, third] = [0, 10, 20].map((start) =>
+    weights
+      .slice(start, start + 10)
+      .reduce((sums, weight) => sums.concat(sums.map((sum) => sum + weight)), [0]),
+  );
+  return (rounds) => first[rounds & 1023] + second[(rounds >> 10) & 1023] + third[rounds >> 20];
+}
+
+export const countRounds = createRoundWeigher(new Array<number>(MAX_ROUND_COUNT).fill(1));

@@ -1,51 +1,49 @@
 import { PAIRING_COSTS, PENALTIES } from './costs';
 import type { MatchTerm } from './lineup';
 import { findGroupRounds, findMatchRounds, type History } from '@/lib/scheduling/history';
-import { getAdjacentRounds, getFirstRound, type RoundSet } from '@/lib/scheduling/roundSet';
+import { createRoundWeigher, getAdjacentRounds } from '@/lib/scheduling/roundSet';
 
 /**
- * Returns the term for the pairing cost and the two hard constraints. It compares a match with all other
- * rounds of history, earlier and later. A repetition counts with the weight of the later of its two rounds.
+ * Returns the term for the pairing cost and the two hard constraints of a match in roundIndex. It compares
+ * the match with all other rounds, earlier and later. A repetition has the weight of its later round.
  */
-export function createPairingTerm(history: History, roundWeights: readonly number[]): MatchTerm {
+export function createPairingTerm(
+  history: History,
+  roundWeights: readonly number[],
+  roundIndex: number,
+): MatchTerm {
   const { partnerRounds, opponentRounds } = history;
+  const otherRounds = ~(1 << roundIndex);
+  const adjacentRounds = getAdjacentRounds(roundIndex);
+  const weigh = createRoundWeigher(
+    roundWeights.map((_, otherIndex) =>
+      otherIndex === roundIndex ? 0 : roundWeights[Math.max(roundIndex, otherIndex)],
+    ),
+  );
 
-  function weighRepetitions(rounds: RoundSet, roundIndex: number): number {
-    const round = 1 << roundIndex;
-    let weight = 0;
-    for (let remaining = rounds & ~round; remaining !== 0; remaining &= remaining - 1) {
-      const otherRound = remaining & -remaining;
-      weight += roundWeights[otherRound < round ? roundIndex : getFirstRound(otherRound)];
-    }
-    return weight;
-  }
-
-  function measureTeam(a: number, b: number, roundIndex: number): number {
-    const rounds = partnerRounds[a][b];
-    if (rounds === 0) return 0;
-    const adjacentRounds = rounds & getAdjacentRounds(roundIndex);
-    const penalty =
-      adjacentRounds === 0 ? 0 : PENALTIES.previousPartner * weighRepetitions(adjacentRounds, roundIndex);
-    return penalty + PAIRING_COSTS.partner * weighRepetitions(rounds, roundIndex);
-  }
-
-  return ({ roundIndex, fixedPartners }, a, b, c, d) => {
-    const otherRounds = ~(1 << roundIndex);
+  return ({ fixedPartners }, a, b, c, d) => {
+    const teamRoundsA = fixedPartners[a] === b ? 0 : partnerRounds[a][b];
+    const teamRoundsB = fixedPartners[c] === d ? 0 : partnerRounds[c][d];
+    const opponentsA = opponentRounds[a];
+    const opponentsB = opponentRounds[b];
     let cost =
+      PAIRING_COSTS.partner * (weigh(teamRoundsA) + weigh(teamRoundsB)) +
       PAIRING_COSTS.opponent *
-      (weighRepetitions(opponentRounds[a][c], roundIndex) +
-        weighRepetitions(opponentRounds[a][d], roundIndex) +
-        weighRepetitions(opponentRounds[b][c], roundIndex) +
-        weighRepetitions(opponentRounds[b][d], roundIndex));
-    if (fixedPartners[a] !== b) cost += measureTeam(a, b, roundIndex);
-    if (fixedPartners[c] !== d) cost += measureTeam(c, d, roundIndex);
+        (weigh(opponentsA[c]) + weigh(opponentsA[d]) + weigh(opponentsB[c]) + weigh(opponentsB[d]));
 
+    if (((teamRoundsA | teamRoundsB) & adjacentRounds) !== 0) {
+      cost +=
+        PENALTIES.previousPartner *
+        (weigh(teamRoundsA & adjacentRounds) + weigh(teamRoundsB & adjacentRounds));
+    }
     const groupRounds = findGroupRounds(history, a, b, c, d) & otherRounds;
-    if (groupRounds === 0) return cost;
-    cost += PAIRING_COSTS.group * weighRepetitions(groupRounds, roundIndex);
-
-    // One more occurrence adds one repeated match, however many occurrences there are.
-    const matchRounds = findMatchRounds(history, a, b, c, d) & otherRounds;
-    return cost + PENALTIES.repeatedMatch * weighRepetitions(matchRounds & -matchRounds, roundIndex);
+    if (groupRounds !== 0) {
+      // A match adds one repetition however often it occurs elsewhere, so only its first other round counts.
+      const matchRounds = findMatchRounds(history, a, b, c, d) & otherRounds;
+      cost +=
+        PAIRING_COSTS.group * weigh(groupRounds) +
+        PENALTIES.repeatedMatch * weigh(matchRounds & -matchRounds);
+    }
+    return cost;
   };
 }

@@ -1,6 +1,5 @@
-import { toPlannedRound } from '@/lib/scheduling/rounds';
+import { toggleMatch, toggleRest, type History } from '@/lib/scheduling/history';
 import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
-import type { PlannedRound } from '@/lib/scheduling/types';
 
 /**
  * An open round during the search. Each court takes four slots of `players`, a, b, c, d for a·b vs c·d,
@@ -22,9 +21,6 @@ export type Lineup = {
   mixesGroups: boolean;
 };
 
-/** The exchange of the players in two slots. slotA is on a court. */
-export type Swap = { lineup: Lineup; slotA: number; slotB: number };
-
 /** Returns the cost of the match a·b vs c·d in lineup. */
 export type MatchTerm = (lineup: Lineup, a: number, b: number, c: number, d: number) => number;
 
@@ -40,6 +36,14 @@ export function getMatchSlot(slot: number): number {
   return slot & ~3;
 }
 
-export function readLineup({ players, firstRestSlot }: Lineup): PlannedRound {
-  return toPlannedRound(players, firstRestSlot / PLAYERS_PER_COURT);
+/** Adds lineup to history, or removes it when it is already recorded. */
+export function toggleLineup(history: History, lineup: Lineup): void {
+  const { players, roundIndex, firstRestSlot } = lineup;
+  for (let slot = 0; slot < firstRestSlot; slot += PLAYERS_PER_COURT) toggleMatchAt(history, lineup, slot);
+  for (let slot = firstRestSlot; slot < players.length; slot++)
+    toggleRest(history, roundIndex, players[slot]);
+}
+
+export function toggleMatchAt(history: History, { players, roundIndex }: Lineup, slot: number): void {
+  toggleMatch(history, roundIndex, players[slot], players[slot + 1], players[slot + 2], players[slot + 3]);
 }

@@ -1,73 +1,85 @@
-import { annealLineups } from './annealLineups';
-import { createPairingTerm } from './createPairingTerm';
-import { createRestTerm } from './createRestTerm';
-import { draftLineups } from './draftLineups';
-import { readLineup, type Lineup } from './lineup';
+import { annealBlock } from './annealBlock';
+import { createCostModel, measureMatches, measureRests } from './costModel';
+import { FINAL_COST_WEIGHT, PENALTIES } from './costs';
+import { createDrafter } from './createDrafter';
+import { toggleLineup, type Lineup } from './lineup';
+import { getPhoneSettings } from './settings';
 import { createHistory, toggleRound } from '@/lib/scheduling/history';
-import { createOptionTerms } from '@/lib/scheduling/options/createOptionTerms';
 import type { Random } from '@/lib/scheduling/random';
-import type { PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
+import { toPlannedRound } from '@/lib/scheduling/rounds';
+import type { OpenRound, PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
 
-export type SearchSettings = {
-  attemptsPerRound: number;
-  /** The number of rounds that are drafted before each annealing run. */
-  blockSize: number;
-  /** The number of rounds, counted back from the newest, that an annealing run may change. */
-  windowSize: number;
-  startTemperature: number;
-  endTemperature: number;
-};
+/** The lowest cost of a broken rule: the mildest rule at the lowest round weight. */
+const MIN_RULE_PENALTY = PENALTIES.consecutiveRest * FINAL_COST_WEIGHT;
 
-export const PHONE_SETTINGS: SearchSettings = {
-  attemptsPerRound: 2000,
-  blockSize: 3,
-  windowSize: 3,
-  startTemperature: 3,
-  endTemperature: 0.6,
-};
+type IndexedRound = { round: OpenRound; roundIndex: number };
 
-/** The objective is the mean of the cost after each round plus this share of the final cost. */
-export const FINAL_COST_WEIGHT = 0.4;
+type Run = { block: Lineup[]; cost: number; breaksRule: boolean };
 
-/** Fills the open rounds of request, block by block. Yields its progress, from 0 to 1. */
+/** Fills the open rounds of request, block by block. Often yields the share of the blocks that are done. */
 export function* searchSchedule(
   request: ScheduleRequest,
   random: Random,
-  settings = PHONE_SETTINGS,
+  getSettings = getPhoneSettings,
 ): Generator<number, PlannedRound[]> {
-  const { rounds } = request;
-  const { attemptsPerRound, blockSize, windowSize } = settings;
   const history = createHistory(request.playerCount);
   const plannedRounds: PlannedRound[] = [];
-  rounds.forEach((round, roundIndex) => {
-    if (round.kind === 'open') return;
-    plannedRounds[roundIndex] = round;
-    toggleRound(history, roundIndex, round);
-  });
-
-  // A cost that arises in a round is part of the cost after that round and after every later one.
-  const roundWeights = rounds.map((_, roundIndex) => 1 - roundIndex / rounds.length + FINAL_COST_WEIGHT);
-  const matchTerms = [createPairingTerm(history, roundWeights), ...createOptionTerms(request)];
-  const model = { history, matchTerms, restTerm: createRestTerm(history) };
-
-  const openRoundCount = rounds.filter(({ kind }) => kind === 'open').length;
-  const lineups: Lineup[] = [];
-  let attemptsMade = 0;
-  for (const lineup of draftLineups(request, history, random)) {
-    lineups.push(lineup);
-    if (lineups.length % blockSize !== 0 && lineups.length < openRoundCount) continue;
-    const window = lineups.slice(-windowSize);
-    const cooling = {
-      attemptCount: attemptsPerRound * lineups.length - attemptsMade,
-      startTemperature: settings.startTemperature * roundWeights[window[0].roundIndex],
-      endTemperature: settings.endTemperature * roundWeights[lineup.roundIndex],
-    };
-    for (const attemptCount of annealLineups(window, model, cooling, random)) {
-      attemptsMade += attemptCount;
-      yield attemptsMade / (attemptsPerRound * openRoundCount);
+  const openRounds: IndexedRound[] = [];
+  request.rounds.forEach((round, roundIndex) => {
+    if (round.kind === 'open') {
+      openRounds.push({ round, roundIndex });
+    } else {
+      plannedRounds[roundIndex] = round;
+      toggleRound(history, roundIndex, round);
     }
+  });
+  const model = createCostModel(request, history);
+  const draftLineup = createDrafter(request, history, random);
+  const settings = getSettings(Math.max(1, ...openRounds.map(({ round }) => round.courtCount)));
+
+  /** Drafts and anneals rounds, and leaves history as it was. */
+  function* runBlock(rounds: readonly IndexedRound[], progress: number): Generator<number, Run> {
+    let matchCost = 0;
+    let restCost = 0;
+    const block = rounds.map(({ round, roundIndex }) => {
+      const lineup = draftLineup(round, roundIndex);
+      matchCost += measureMatches(model, lineup);
+      restCost += measureRests(model, lineup);
+      toggleLineup(history, lineup);
+      return lineup;
+    });
+    const sweeps = annealBlock(block, model, settings, random);
+    let sweep = sweeps.next();
+    for (; !sweep.done; sweep = sweeps.next()) yield progress;
+    for (const lineup of block) toggleLineup(history, lineup);
+    const cost = matchCost + restCost + sweep.value;
+    // The consecutive rests of a draft are unavoidable, so they break no rule.
+    return { block, cost, breaksRule: cost - restCost >= MIN_RULE_PENALTY };
   }
 
-  for (const lineup of lineups) plannedRounds[lineup.roundIndex] = readLineup(lineup);
+  const blocks = splitEvenly(openRounds, settings.blockSize);
+  let isRelaxing = false;
+  for (const [blockIndex, rounds] of blocks.entries()) {
+    const progress = blockIndex / blocks.length;
+    let best = yield* runBlock(rounds, progress);
+    for (let runIndex = 1; runIndex < settings.maxRunCount; runIndex++) {
+      // When the previous block had to break a rule too, the rule is most likely unattainable.
+      if (runIndex >= settings.runCount && (!best.breaksRule || isRelaxing)) break;
+      const run = yield* runBlock(rounds, progress);
+      if (run.cost < best.cost) best = run;
+    }
+    isRelaxing = best.breaksRule;
+    best.block.forEach((lineup, index) => {
+      toggleLineup(history, lineup);
+      plannedRounds[lineup.roundIndex] = toPlannedRound(lineup.players, rounds[index].round.courtCount);
+    });
+  }
   return plannedRounds;
+}
+
+/** Splits items into the fewest chunks of at most maxSize items, with the larger chunks last. */
+function splitEvenly<Item>(items: readonly Item[], maxSize: number): Item[][] {
+  if (items.length === 0) return [];
+  const firstSize = Math.floor(items.length / Math.ceil(items.length / maxSize));
+  return [items.slice(0, firstSize), ...splitEvenly(items.slice(firstSize), maxSize)];
 }
