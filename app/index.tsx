@@ -1,13 +1,49 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ScheduleActionsSheet, type ScheduleSelection } from '@/components/earlier/ScheduleActionsSheet';
+import { CurrentScheduleCard } from '@/components/home/CurrentScheduleCard';
+import { EarlierSection } from '@/components/home/EarlierSection';
+import { HomeHeader } from '@/components/home/HomeHeader';
+import { NewScheduleSection } from '@/components/home/NewScheduleSection';
+import { NoScheduleCard } from '@/components/home/NoScheduleCard';
+import { AdBanner } from '@/components/premium/AdBanner';
+import { StorageNotice } from '@/components/shell/StorageNotice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { spacing } from '@/lib/theme/tokens';
+import { useScheduleStore } from '@/store/useScheduleStore';
 
-export default function Route(): ReactElement {
+export default function HomeRoute(): ReactElement {
+  const schedule = useScheduleStore((state) => state.schedule);
+  const [selection, setSelection] = useState<ScheduleSelection>();
   return (
-    <Screen>
-      <Text variant="title" role="heading">
-        index
-      </Text>
-    </Screen>
+    <>
+      <Screen header={<HomeHeader />} hasOwnScroll>
+        <ScrollView contentContainerStyle={styles.content}>
+          <StorageNotice />
+          {schedule ? (
+            <CurrentScheduleCard
+              schedule={schedule}
+              onOpenActions={() => setSelection({ id: schedule.id, schedule })}
+            />
+          ) : (
+            <NoScheduleCard />
+          )}
+          <NewScheduleSection />
+          <EarlierSection onOpenActions={setSelection} />
+        </ScrollView>
+        <AdBanner />
+      </Screen>
+      {selection && <ScheduleActionsSheet {...selection} onClose={() => setSelection(undefined)} />}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

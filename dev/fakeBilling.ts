@@ -1,5 +1,6 @@
 import type { Entitlement, Plan } from '@/lib/premium/types';
 import type { Billing } from '@/lib/services/Billing';
+import { createStore, type StoreApi } from 'zustand';
 
 export const BILLING_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
 export const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60_000;
@@ -11,36 +12,39 @@ const PLAN: Plan = {
   terms: 'Sandbox plan: nothing is charged. Renews every month until you cancel it in your store account.',
 };
 
-export type BillingMode = (typeof BILLING_MODES)[number];
+type BillingMode = (typeof BILLING_MODES)[number];
 
 type FakeBillingState = {
   mode: BillingMode;
-  /** The end of the store account's subscription, if it has had one. */
-  expiresAt?: number;
+  /** The end of the store account's subscription, or 0 if it has had none. */
+  expiresAt: number;
 };
 
-export type FakeBilling = Billing & { state: FakeBillingState };
+export type FakeBilling = Billing & { store: StoreApi<FakeBillingState> };
 
 export function createFakeBilling(initialState: Partial<FakeBillingState> = {}): FakeBilling {
-  const state: FakeBillingState = { mode: 'normal', ...initialState };
+  const store = createStore<FakeBillingState>(() => ({ mode: 'normal', expiresAt: 0, ...initialState }));
 
   async function simulateRequest(): Promise<void> {
-    if (state.mode === 'offline') throw new Error('FakeBilling mode is "offline"');
-    if (state.mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    const { mode } = store.getState();
+    if (mode === 'offline') throw new Error('FakeBilling mode is "offline"');
+    if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
   }
 
   function readEntitlement(): Entitlement {
-    const { expiresAt = 0 } = state;
+    const { expiresAt } = store.getState();
     const checkedAt = Date.now();
     return expiresAt > checkedAt ? { premium: true, expiresAt, checkedAt } : { premium: false, checkedAt };
   }
 
   return {
-    state,
+    store,
     getPlan: () => simulateRequest().then(() => PLAN),
     async subscribe() {
       await simulateRequest();
-      if (state.mode !== 'refusing') state.expiresAt = Date.now() + SUBSCRIPTION_DURATION_MS;
+      if (store.getState().mode !== 'refusing') {
+        store.setState({ expiresAt: Date.now() + SUBSCRIPTION_DURATION_MS });
+      }
       return readEntitlement();
     },
     restore: () => simulateRequest().then(readEntitlement),

@@ -1,3 +1,15 @@
-export function AdBanner(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { usePremiumExpiry } from './usePremiumExpiry';
+import { useServices } from '@/lib/services/ServicesContext';
+import { listRunningMatches } from '@/lib/session/matches';
+import { useScheduleStore } from '@/store/useScheduleStore';
+
+/** Renders nothing under premium or while a match is running. */
+export function AdBanner(): ReactElement | null {
+  const { adSlot } = useServices();
+  const isPremium = usePremiumExpiry() !== undefined;
+  const isTimerRunning = useScheduleStore(
+    ({ schedule }) => schedule !== null && listRunningMatches(schedule).length > 0,
+  );
+  return isPremium || isTimerRunning ? null : <adSlot.Banner />;
 }
