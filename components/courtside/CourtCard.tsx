@@ -92,7 +92,7 @@ export function CourtCard({ schedule, match, layout, actions }: CourtCardProps):
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { flexGrow: 1, maxHeight: 420 },
+  container: { flexGrow: 1, maxHeight: 320 },
   card: { flexGrow: 1, gap: spacing.xs, padding: 9, paddingTop: 5 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1, paddingLeft: spacing.xs },

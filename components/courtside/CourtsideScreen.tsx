@@ -16,6 +16,7 @@ import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
 import { CourtCard } from './CourtCard';
 import { RestingNames } from './RestingNames';
+import { UpNext } from './UpNext';
 
 type CourtsideScreenProps = { schedule: Schedule };
 
@@ -75,6 +76,7 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
                 />
               )}
             </View>
+            {nextRound && matches.length === 1 && <UpNext round={nextRound} labels={layout.labels} />}
           </View>
         )}
       </Screen>

@@ -6,23 +6,31 @@ import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { PlayerLabels } from '@/lib/session/players';
 import type { Round } from '@/lib/session/types';
 import type { ColorName } from '@/lib/theme/colors';
+import { spacing } from '@/lib/theme/tokens';
 
 type RestingNamesProps = { title: string; round: Round; labels: PlayerLabels; color: ColorName };
 
+/** Each name is its own text, so that a line never breaks inside one. */
 export function RestingNames({ title, round, labels, color }: RestingNamesProps): ReactElement {
   const { t } = useTranslation();
+  const names = round.resting.length > 0 ? round.resting.map((key) => labels[key]) : [t('schedule.nobody')];
   return (
-    <View accessible style={styles.column}>
+    <View accessible aria-label={`${title}: ${formatNames(t, round.resting, labels)}`} style={styles.column}>
       <Text variant="label" color="textSecondary">
         {title}
       </Text>
-      <Text variant="nameStrong" color={color}>
-        {formatNames(t, round.resting, labels)}
-      </Text>
+      <View style={styles.names}>
+        {names.map((name, index) => (
+          <Text key={name} variant="nameStrong" color={color}>
+            {index < names.length - 1 ? `${name},` : name}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
+  names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

@@ -16,8 +16,6 @@ import { radii, spacing } from '@/lib/theme/tokens';
 import { useGridSettings } from './GridContext';
 import { TeamNames } from './TeamNames';
 
-/** By court count, from 1. */
-const TIMER_FONT_SIZES = [52, 42, 32];
 /** Grows the 24-point warning badge to a 44-point target. */
 const WARNING_HIT_SLOP = 10;
 
@@ -64,11 +62,7 @@ export function MatchCell({ match, roundIndex, isCurrent, hasWarning }: MatchCel
           </Touchable>
         )}
         {match.state === 'running' && (
-          <MatchTimer
-            match={match}
-            timerMinutes={timerMinutes}
-            fontSize={TIMER_FONT_SIZES[layout.courtCount - 1]}
-          />
+          <MatchTimer match={match} timerMinutes={timerMinutes} fontSize={layout.timerFontSize} />
         )}
         <MatchButton
           match={match}

@@ -39,6 +39,6 @@ export function RestingCell({ round, roundIndex, isCurrent }: RestingCellProps):
 
 const styles = StyleSheet.create({
   cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: spacing.md },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: 10 },
   done: { opacity: ENDED_OPACITY },
 });

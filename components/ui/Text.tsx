@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { ColorName } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/ThemeContext';
-import { getTypeStyle, maxFontScales, type TextVariant } from '@/lib/theme/typography';
+import { getTextStyle, maxFontScales, type TextVariant } from '@/lib/theme/typography';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -24,7 +24,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
-        getTypeStyle(variant, language),
+        getTextStyle(variant, language, props.children),
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,

@@ -9,8 +9,9 @@ const HORIZONTAL_INSET = 2 * (20 + 10 + 16);
 const FIXED_HEIGHT = 220;
 /** A card's padding and gap, and the row with the timer. */
 const CARD_FIXED_HEIGHT = 84;
+const ROOMY_COURT_HEIGHT = 140;
 const MIN_NAME_FONT_SIZE = 22;
-const MAX_NAME_FONT_SIZE = 84;
+const MAX_NAME_FONT_SIZE = 72;
 /** A court holds two lines of names, with their line height and some air. */
 const COURT_HEIGHT_IN_EM = 2.9;
 
@@ -34,7 +35,7 @@ export function getCourtsideLayout(
   const nameFontSize = Math.max(MIN_NAME_FONT_SIZE, Math.floor(fittingFontSize));
   return {
     nameFontSize,
-    timerFontSize: courtHeight > 140 ? 60 : 42,
+    timerFontSize: courtHeight > ROOMY_COURT_HEIGHT ? 60 : 42,
     labels: getShortLabels(players, teamWidth / nameFontSize),
   };
 }

@@ -9,25 +9,28 @@ export const ROUND_COLUMN_WIDTH = 24;
 export const CELL_PADDING = 2;
 export const VERSUS_WIDTH = 24;
 
-/** By court count, from 1. maxFontScale limits system font scaling to what the columns can hold. */
+/** Sizes at BASE_WIDTH by court count, from 1. maxFontScale limits system font scaling to what a column holds. */
 const COLUMN_SIZES = [
-  { restWidth: 76, nameFontSize: 21, numberFontSize: 32, restFontSize: 16, maxFontScale: 2 },
-  { restWidth: 64, nameFontSize: 20, numberFontSize: 28, restFontSize: 15, maxFontScale: 1.6 },
-  { restWidth: 52, nameFontSize: 17, numberFontSize: 25, restFontSize: 14, maxFontScale: 1.3 },
+  { restWidth: 84, nameSize: 20, numberSize: 32, timerSize: 48, restSize: 15, maxFontScale: 2 },
+  { restWidth: 60, nameSize: 19, numberSize: 27, timerSize: 40, restSize: 15, maxFontScale: 1.6 },
+  { restWidth: 52, nameSize: 17, numberSize: 24, timerSize: 30, restSize: 14, maxFontScale: 1.3 },
 ];
+const BASE_WIDTH = 360;
+const MAX_WIDTH_SCALE = 1.2;
 const NUMBER_REST_FONT_SIZE = 18;
 
 export type GridLayout = {
   courtCount: number;
   restWidth: number;
-  /** Font sizes include the system font scale. */
+  timerFontSize: number;
+  /** The sizes of names include the system font scale. */
   nameFontSize: number;
   restFontSize: number;
   /** True when the teams stand left and right of "vs" rather than above and below it. */
   areTeamsSideBySide: boolean;
   /** True when a team's two names take a line each. */
   areNamesStacked: boolean;
-  /** False for numerals, which share lines. */
+  /** False where resters share lines: numerals, and the wide column beside 1 court. */
   areRestsStacked: boolean;
   labels: PlayerLabels;
   cellLabels: PlayerLabels;
@@ -51,11 +54,13 @@ export function getGridLayout({
   fontScale,
 }: GridLayoutInput): GridLayout {
   const sizes = COLUMN_SIZES[courtCount - 1];
-  const scale = Math.min(fontScale, sizes.maxFontScale);
-  const nameFontSize = scale * (mode === 'number' ? sizes.numberFontSize : sizes.nameFontSize);
-  const restFontSize = scale * (mode === 'number' ? NUMBER_REST_FONT_SIZE : sizes.restFontSize);
+  const widthScale = Math.min(windowWidth / BASE_WIDTH, MAX_WIDTH_SCALE);
+  const textScale = widthScale * Math.min(fontScale, sizes.maxFontScale);
+  const nameFontSize = textScale * (mode === 'number' ? sizes.numberSize : sizes.nameSize);
+  const restFontSize = textScale * (mode === 'number' ? NUMBER_REST_FONT_SIZE : sizes.restSize);
+  const restWidth = widthScale * sizes.restWidth;
 
-  const fixedWidth = 2 * GRID_MARGIN + ROUND_COLUMN_WIDTH + sizes.restWidth + (courtCount + 2) * GRID_GAP;
+  const fixedWidth = 2 * GRID_MARGIN + ROUND_COLUMN_WIDTH + restWidth + (courtCount + 2) * GRID_GAP;
   const cellWidth = (windowWidth - fixedWidth) / courtCount - 2 * CELL_PADDING;
   const areTeamsSideBySide = courtCount === 1;
   const teamWidth = (areTeamsSideBySide ? (cellWidth - VERSUS_WIDTH) / 2 : cellWidth) / nameFontSize;
@@ -63,14 +68,15 @@ export function getGridLayout({
 
   return {
     courtCount,
-    restWidth: sizes.restWidth,
+    restWidth,
+    timerFontSize: widthScale * sizes.timerSize,
     nameFontSize,
     restFontSize,
     areTeamsSideBySide,
     areNamesStacked: widest + estimateTextWidth('·') + secondWidest > teamWidth,
-    areRestsStacked: mode === 'name',
+    areRestsStacked: mode === 'name' && courtCount > 1,
     labels: getPlayerLabels(players),
     cellLabels: getShortLabels(players, teamWidth),
-    restLabels: getShortLabels(players, sizes.restWidth / restFontSize),
+    restLabels: getShortLabels(players, restWidth / restFontSize),
   };
 }

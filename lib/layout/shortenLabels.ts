@@ -36,7 +36,7 @@ function listShortForms(label: string, labels: readonly string[], maxWidth: numb
   const [initial] = splitGraphemes(otherWords.at(-1) ?? '');
   return [
     label,
-    initial ? `${firstWord} ${initial}.` : label,
+    initial ? `${firstWord} ${initial}${/[a-z]/i.test(initial) ? '.' : ''}` : label,
     firstWord,
     truncateBefore(label, '', maxWidth),
     truncateBefore(label, takeStart(getDistinctPart(label, labels), maxWidth / 3), maxWidth),

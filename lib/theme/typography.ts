@@ -49,6 +49,18 @@ export function getTypeStyle(variant: TextVariant, language: string): TextStyle 
   return (language === 'ja' ? japaneseTypography : latinTypography)[variant];
 }
 
+/** Kana, kanji and hangul. The name font lacks them, and the fallback would lose the weight. */
+const EAST_ASIAN_NAME = /^[^a-z]*[\u3040-\ud7af][^a-z]*$/i;
+
+/** Like getTypeStyle, but sets an East Asian name in the bold system font in every language. */
+export function getTextStyle(variant: TextVariant, language: string, text: unknown): TextStyle {
+  const typeStyle = getTypeStyle(variant, language);
+  const isName = variant === 'name' || variant === 'nameStrong';
+  return isName && typeof text === 'string' && EAST_ASIAN_NAME.test(text)
+    ? { fontSize: typeStyle.fontSize, fontWeight: '600' }
+    : typeStyle;
+}
+
 /** Limits on system font scaling. Body text reaches 200%; text that is already large grows less. */
 export const maxFontScales: Record<TextVariant, number> = {
   display: 1.2,
