@@ -1,0 +1,31 @@
+import escapeHtml from 'escape-html';
+import { LINE_HEIGHT_RATIO } from './pageStyles';
+import type { Block } from './paginateTables';
+import { estimateTextWidth } from '@/lib/format/estimateTextWidth';
+
+const SPACE_WIDTH_EM = 0.3;
+
+/** The space for text, in CSS pixels. */
+export type TextBox = { width: number; fontSize: number };
+
+function countLines(phrases: readonly string[], lineWidthEm: number): number {
+  let lineCount = 0;
+  let remainingWidth = 0;
+  for (const phrase of phrases) {
+    const width = estimateTextWidth(phrase);
+    if (width > remainingWidth) {
+      lineCount += Math.ceil(width / lineWidthEm);
+      remainingWidth = lineWidthEm;
+    }
+    remainingWidth -= width + SPACE_WIDTH_EM;
+  }
+  return lineCount;
+}
+
+/** Renders phrases as escaped text that wraps between them, and within one only if it is wider than box. */
+export function renderPhrases(phrases: readonly string[], box: TextBox): Block {
+  return {
+    html: phrases.map((phrase) => `<span class="name">${escapeHtml(phrase)}</span>`).join(' '),
+    height: countLines(phrases, box.width / box.fontSize) * Math.ceil(box.fontSize * LINE_HEIGHT_RATIO),
+  };
+}
