@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScheduleSelection } from './ScheduleActionsSheet';
 import { useScheduleLabels } from './useScheduleLabels';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -10,14 +11,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Schedule } from '@/lib/session/types';
-import { spacing } from '@/lib/theme/tokens';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { radii, spacing } from '@/lib/theme/tokens';
 import { useEarlierSchedule } from '@/store/useEarlierSchedule';
-
-const ROW_HEIGHT = 64;
 
 type LoadedRowProps = { schedule: Schedule; onOpenActions: () => void };
 
 function LoadedRow({ schedule, onOpenActions }: LoadedRowProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { date, time, players, courts, rounds } = useScheduleLabels(schedule);
   return (
@@ -25,14 +26,19 @@ function LoadedRow({ schedule, onOpenActions }: LoadedRowProps): ReactElement {
       <Touchable
         aria-label={[date, time, players, courts, rounds].join(t('common.listSeparator'))}
         onPress={() => router.navigate(`/earlier/${schedule.id}`)}
-        style={styles.texts}
+        style={styles.content}
       >
-        <Text variant="bodyStrong">
-          {date} <Text color="textSecondary">· {time}</Text>
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {[players, courts, rounds].join(' · ')}
-        </Text>
+        <View style={styles.iconTile}>
+          <Icon name={schedule.mode === 'name' ? 'people-outline' : 'keypad-outline'} color="textSecondary" />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">
+            {date} <Text color="textSecondary">· {time}</Text>
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {[players, courts, rounds].join(' · ')}
+          </Text>
+        </View>
       </Touchable>
       <IconButton
         icon="ellipsis-horizontal"
@@ -49,6 +55,7 @@ type EarlierRowProps = { id: number; onOpenActions: (selection: ScheduleSelectio
 
 /** Reads the schedule with id from storage when it is first shown. */
 export function EarlierRow({ id, onOpenActions }: EarlierRowProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const result = useEarlierSchedule(id);
   if (result.status === 'loaded') {
@@ -57,9 +64,12 @@ export function EarlierRow({ id, onOpenActions }: EarlierRowProps): ReactElement
   }
   if (result.status === 'loading') {
     return (
-      <View style={styles.placeholder}>
-        <Skeleton height={14} width="40%" />
-        <Skeleton height={10} width="65%" />
+      <View style={styles.content}>
+        <View style={styles.iconTile} />
+        <View style={[styles.texts, styles.placeholder]}>
+          <Skeleton height={14} width="45%" />
+          <Skeleton height={10} width="70%" />
+        </View>
       </View>
     );
   }
@@ -76,9 +86,25 @@ export function EarlierRow({ id, onOpenActions }: EarlierRowProps): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, minHeight: ROW_HEIGHT, justifyContent: 'center', paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceRaised,
+  },
+  texts: { flex: 1 },
+  placeholder: { gap: spacing.sm },
   trailingButton: { marginRight: -spacing.sm },
-  placeholder: { height: ROW_HEIGHT, justifyContent: 'center', gap: spacing.sm },
-});
+}));

@@ -4,11 +4,11 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppMarkShapes } from './AppMark';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { useColors } from '@/lib/theme/ThemeContext';
-import { radii, spacing } from '@/lib/theme/tokens';
+import { radii } from '@/lib/theme/tokens';
 
 /** A doubles court of 78 × 36 ft around the origin, at 4 units per foot. */
-const COURT_LINES = 'M-156 -72H156V72H-156ZM-156 -54H156M-156 54H156M-84 -54V54M84 -54V54M-84 0H84M0 -78V78';
-const PLAYER_RADIUS = 9;
+const COURT_LINES = 'M-156 -72H156V72H-156ZM-156 -54H156M-156 54H156M-84 -54V54M84 -54V54M-84 0H84M0 -84V84';
+const PLAYER_RADIUS = 7;
 
 type CourtIllustrationProps = {
   /** Must give the illustration a height. */
@@ -21,14 +21,16 @@ export function CourtIllustration({ style }: CourtIllustrationProps): ReactEleme
   const colors = useColors();
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <View style={[StyleSheet.absoluteFill, styles.inset]}>
-        <Svg width="100%" height="100%" viewBox="-160 -80 320 160">
-          <Path d={COURT_LINES} fill="none" stroke={colors.courtLine} strokeWidth={2} />
-          <Circle cx={-122} cy={28} r={PLAYER_RADIUS} fill={colors.accentText} />
-          <Circle cx={-60} cy={-28} r={PLAYER_RADIUS} fill={colors.accentText} />
-          <Circle cx={122} cy={-28} r={PLAYER_RADIUS} fill={colors.secondaryAccent} />
-          <Circle cx={60} cy={28} r={PLAYER_RADIUS} fill={colors.secondaryAccent} />
-          <G transform="scale(0.68)">
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox="-116 -62 232 124">
+          <G transform="rotate(-24)">
+            <Path d={COURT_LINES} fill="none" stroke={colors.courtLine} strokeWidth={1.5} />
+            <Circle cx={-100} cy={-22} r={PLAYER_RADIUS} fill={colors.accentText} />
+            <Circle cx={-62} cy={20} r={PLAYER_RADIUS} fill={colors.accentText} />
+            <Circle cx={100} cy={22} r={PLAYER_RADIUS} fill={colors.secondaryAccent} />
+            <Circle cx={62} cy={-20} r={PLAYER_RADIUS} fill={colors.secondaryAccent} />
+          </G>
+          <G transform="scale(0.76)">
             <AppMarkShapes />
           </G>
         </Svg>
@@ -38,6 +40,5 @@ export function CourtIllustration({ style }: CourtIllustrationProps): ReactEleme
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  frame: { borderRadius: radii.md, backgroundColor: colors.secondarySoft },
-  inset: { padding: spacing.sm },
+  frame: { overflow: 'hidden', borderRadius: radii.md, backgroundColor: colors.secondarySoft },
 }));

@@ -24,7 +24,7 @@ export function CurrentScheduleCard({ schedule, onOpenActions }: CurrentSchedule
     <Card style={styles.card}>
       <View style={styles.statusLine}>
         <Text variant="label" color="textSecondary">
-          {[labels.date, labels.players, labels.courts].join(' · ')}
+          {`${labels.date} · ${labels.players}`}
         </Text>
         <ScheduleStateChip schedule={schedule} />
       </View>
@@ -42,7 +42,7 @@ export function CurrentScheduleCard({ schedule, onOpenActions }: CurrentSchedule
       )}
       <ProgressBar label={t('home.progress')} value={doneCount} max={matchCount} />
       <Text variant="caption" color="textSecondary">
-        {t('home.matchesPlayed', { doneCount, count: matchCount })}
+        {`${t('home.matchesPlayed', { doneCount, count: matchCount })} · ${labels.courts}`}
       </Text>
       <View style={styles.actions}>
         <Button

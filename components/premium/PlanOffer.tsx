@@ -40,7 +40,7 @@ export function PlanOffer({ plan }: PlanOfferProps): ReactElement {
       />
       <Button
         label={pendingAction === 'restore' ? t('premium.restoring') : t('premium.restore')}
-        variant="plain"
+        variant="secondary"
         isCompact
         isBusy={pendingAction === 'restore'}
         isDisabled={pendingAction === 'subscribe'}

@@ -26,7 +26,7 @@ export function PremiumHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, gap: spacing.sm, paddingBottom: spacing.xs },
-  illustration: { flexGrow: 1, minHeight: 72, maxHeight: 300, marginBottom: spacing.xs },
+  illustration: { flexGrow: 1, minHeight: 88, marginBottom: spacing.xs },
   benefit: { flexDirection: 'row', gap: spacing.sm },
   benefitText: { flex: 1 },
 });

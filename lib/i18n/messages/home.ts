@@ -3,7 +3,7 @@ import { defineMessages } from '@/lib/i18n/defineMessages';
 export const homeMessages = defineMessages({
   en: {
     noScheduleTitle: 'No schedule yet',
-    noScheduleMessage: 'Fair turns, even rests and a new partner every round. Start one below.',
+    noScheduleMessage: 'Fair turns, even rests and changing partners. Start one below.',
     today: 'Today',
     yesterday: 'Yesterday',
     dateWithYear: '%{date} %{year}',
@@ -43,7 +43,7 @@ export const homeMessages = defineMessages({
   },
   ja: {
     noScheduleTitle: '対戦表はまだありません',
-    noScheduleMessage: '試合も休みも公平に、ペアは毎回入れ替え。下のどちらかから作りましょう。',
+    noScheduleMessage: '試合も休みも公平に、ペアも入れ替え。下のどちらかから作りましょう。',
     today: '今日',
     yesterday: '昨日',
     dateWithYear: '%{year}年%{date}',
@@ -79,7 +79,7 @@ export const homeMessages = defineMessages({
   },
   es: {
     noScheduleTitle: 'Aún no hay cuadro',
-    noScheduleMessage: 'Turnos justos, descansos repartidos y otra pareja en cada ronda. Crea uno abajo.',
+    noScheduleMessage: 'Turnos justos, descansos repartidos y parejas que rotan.',
     today: 'Hoy',
     yesterday: 'Ayer',
     dateWithYear: '%{date} %{year}',
