@@ -18,3 +18,8 @@ export function swapItems<Item>(items: Item[], indexA: number, indexB: number): 
   items[indexA] = items[indexB];
   items[indexB] = item;
 }
+
+/** Returns the number of ways to choose size of itemCount items. */
+export function countCombinations(itemCount: number, size: number): number {
+  return size === 0 ? 1 : (countCombinations(itemCount - 1, size - 1) * itemCount) / size;
+}

@@ -1,11 +1,11 @@
-import { sumBy } from './arrays';
+import { countCombinations, listIndexes, sumBy } from './arrays';
 import { createHistory } from './history';
 import { createRandom } from './random';
 import { createOpenRounds } from './rounds';
-import { countRounds, getRoundsBefore } from './roundSet';
+import { countRounds, getRoundsBefore, type RoundSet } from './roundSet';
 import { createDrafter } from './search/createDrafter';
-import { toggleLineup, type Lineup } from './search/lineup';
-import { PLAYERS_PER_COURT } from './sizes';
+import { toggleLineup } from './search/lineup';
+import { isSplitSize, PLAYERS_PER_COURT } from './sizes';
 import type { PairingOptions } from './types';
 
 export type OptionWarning = { kind: 'unevenGames' | 'consecutiveRests' | 'repeatedMatches' };
@@ -13,44 +13,73 @@ export type OptionWarning = { kind: 'unevenGames' | 'consecutiveRests' | 'repeat
 export type WarningQuery = PairingOptions & { playerCount: number; courtCount: number; roundCount: number };
 
 /**
- * Returns the rules that the fixed pairs make unattainable. It drafts the rests as the search does, and
- * counts the distinct matches that remain. The options must be free of conflicts.
+ * Returns the rules that the fixed pairs make unattainable. It drafts the rests as the search does and
+ * counts the distinct matches, which is fast enough to run on every edit.
  */
 export function findOptionWarnings(query: WarningQuery): OptionWarning[] {
   const { playerCount, courtCount, roundCount, fixedPairs = [] } = query;
   if (fixedPairs.length === 0) return [];
-  const rounds = createOpenRounds(playerCount, courtCount, roundCount);
-  const request = { playerCount, rounds, fixedPairs, seed: 0, start1234: false, mixGroups: false };
-  const history = createHistory(playerCount);
-  const draftLineup = createDrafter(request, history, createRandom(request.seed));
-  const lineups = rounds.map((round, roundIndex) => {
-    const lineup = draftLineup(round, roundIndex);
-    toggleLineup(history, lineup);
-    return lineup;
-  });
+  const { restRounds, playingPairCounts } = draftRests(query);
+  const pairCount = new Set(fixedPairs.flat()).size / 2;
 
-  const warnings: OptionWarning[] = [];
-  const hasUnevenGames = rounds.some((_, roundIndex) => {
-    const restCounts = history.restRounds.map((rests) =>
-      countRounds(rests & getRoundsBefore(roundIndex + 1)),
-    );
+  const hasUnevenGames = listIndexes(roundCount).some((roundIndex) => {
+    const restCounts = restRounds.map((rests) => countRounds(rests & getRoundsBefore(roundIndex + 1)));
     return Math.max(...restCounts) - Math.min(...restCounts) > 1;
   });
+
+  const usualConsecutiveCount =
+    Math.max(0, playerCount - 2 * PLAYERS_PER_COURT * courtCount) * (roundCount - 1);
+  const consecutiveCount = sumBy(restRounds, (rests) => countRounds(rests & (rests << 1)));
+  // The two groups of a split size regroup, by a consecutive rest, when one of them has no new match left.
+  const mustRegroup =
+    isSplitSize(playerCount, courtCount) &&
+    playingPairCounts.slice(0, 2).some((groupPairCount, groupIndex) => {
+      const groupRounds = playingPairCounts.filter((_, roundIndex) => roundIndex % 2 === groupIndex);
+      return !hasEnoughMatches(groupRounds, courtCount, playerCount / 2, groupPairCount);
+    });
+
+  const warnings: OptionWarning[] = [];
   if (hasUnevenGames) warnings.push({ kind: 'unevenGames' });
-  const usualCount = Math.max(0, playerCount - 2 * PLAYERS_PER_COURT * courtCount) * (roundCount - 1);
-  if (sumBy(history.restRounds, (rests) => countRounds(rests & (rests << 1))) > usualCount) {
-    warnings.push({ kind: 'consecutiveRests' });
-  }
-  if (!hasEnoughMatches(lineups, query, fixedPairs.length)) warnings.push({ kind: 'repeatedMatches' });
+  if (consecutiveCount > usualConsecutiveCount || mustRegroup) warnings.push({ kind: 'consecutiveRests' });
+  if (!hasEnoughMatches(playingPairCounts, courtCount, playerCount, pairCount))
+    warnings.push({ kind: 'repeatedMatches' });
   return warnings;
 }
 
-function hasEnoughMatches(lineups: readonly Lineup[], query: WarningQuery, pairCount: number): boolean {
-  const singleCount = query.playerCount - 2 * pairCount;
-  const teams = (singleCount * (singleCount - 1)) / 2;
-  const total =
-    (pairCount * (pairCount - 1)) / 2 +
-    pairCount * teams +
-    (teams * (singleCount - 2) * (singleCount - 3)) / 4;
-  return lineups.length * query.courtCount <= total;
+/** Returns the rests of each player, and the number of fixed pairs on court in each round. */
+function draftRests(query: WarningQuery): { restRounds: RoundSet[]; playingPairCounts: number[] } {
+  const rounds = createOpenRounds(query.playerCount, query.courtCount, query.roundCount);
+  const history = createHistory(query.playerCount);
+  const request = { ...query, rounds, seed: 0, start1234: false, mixGroups: false };
+  const draftLineup = createDrafter(request, history, createRandom(request.seed));
+  const playingPairCounts = rounds.map((round, roundIndex) => {
+    const lineup = draftLineup(round, roundIndex);
+    toggleLineup(history, lineup);
+    const playing = lineup.players.slice(0, lineup.firstRestSlot);
+    return playing.filter((player) => lineup.fixedPartners[player] !== undefined).length / 2;
+  });
+  return { restRounds: history.restRounds, playingPairCounts };
+}
+
+/** False when the rounds need more matches of one kind than exist: with two, one or no fixed pairs. */
+function hasEnoughMatches(
+  playingPairCounts: readonly number[],
+  courtCount: number,
+  playerCount: number,
+  pairCount: number,
+): boolean {
+  const singleCount = playerCount - 2 * pairCount;
+  const pairGameCount = sumBy(playingPairCounts, (count) => count);
+  const minTwoPairCount = sumBy(playingPairCounts, (count) => Math.max(0, count - courtCount));
+  const maxTwoPairCount = sumBy(playingPairCounts, (count) => Math.floor(count / 2));
+  return listIndexes(Math.min(maxTwoPairCount, countCombinations(pairCount, 2)) + 1)
+    .slice(minTwoPairCount)
+    .some((twoPairCount) => {
+      const onePairCount = pairGameCount - 2 * twoPairCount;
+      const noPairCount = playingPairCounts.length * courtCount - twoPairCount - onePairCount;
+      return (
+        onePairCount <= pairCount * countCombinations(singleCount, 2) &&
+        noPairCount <= 3 * countCombinations(singleCount, PLAYERS_PER_COURT)
+      );
+    });
 }

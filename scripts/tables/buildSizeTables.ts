@@ -13,8 +13,9 @@ import { MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
 import { encodeTable, type TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
 
-/** The offline search makes this many times the sweeps of the phone's. */
-const SWEEP_FACTOR = 15;
+// These give about 6,000 and 30,000 attempts per round.
+const ONE_COURT_SWEEP_COUNT = 180;
+const MULTIPLE_COURT_SWEEP_COUNT = 750;
 const RUNS_PER_TABLE_AND_PASS = 8;
 const WHIST_CANDIDATES_PER_PASS = 200;
 
@@ -82,14 +83,15 @@ function continueSchedule(
   const rounds = request.rounds.map((round, index) =>
     index < fixedRounds.length ? { kind: 'fixed' as const, ...fixedRounds[index] } : round,
   );
-  const phoneSettings = getPhoneSettings(size.courtCount);
+  const phoneSettings = getPhoneSettings(request);
   const settings = {
     ...phoneSettings,
     blockSize: pickInteger(random, 2, roundCount - fixedRounds.length + 3),
+    lookaheadSize: 0,
     maxRunCount: phoneSettings.runCount,
-    sweepCount: SWEEP_FACTOR * phoneSettings.sweepCount,
+    sweepCount: size.courtCount === 1 ? ONE_COURT_SWEEP_COUNT : MULTIPLE_COURT_SWEEP_COUNT,
   };
-  return runSearch({ ...request, rounds }, () => settings);
+  return runSearch({ ...request, rounds }, settings);
 }
 
 /** Returns MAX_ROUND_COUNT rounds of copies of design, each with its rounds and players in a random order. */

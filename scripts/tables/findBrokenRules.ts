@@ -1,5 +1,5 @@
-import { countCombinations, getPlayersKey } from './measureQuality';
-import { listIndexes, sumBy } from '@/lib/scheduling/arrays';
+import { getPlayersKey } from './measureQuality';
+import { countCombinations, listIndexes, sumBy } from '@/lib/scheduling/arrays';
 import { isSplitSize, PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedMatch, PlannedRound } from '@/lib/scheduling/types';

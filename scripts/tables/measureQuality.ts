@@ -1,4 +1,4 @@
-import { sumBy } from '@/lib/scheduling/arrays';
+import { countCombinations, sumBy } from '@/lib/scheduling/arrays';
 import { PAIRING_COSTS } from '@/lib/scheduling/search/costs';
 import type { PlannedMatch, PlannedRound } from '@/lib/scheduling/types';
 
@@ -17,10 +17,6 @@ const MEETING_KINDS = [
 
 export function getPlayersKey(players: readonly number[]): string {
   return [...players].sort((a, b) => a - b).join();
-}
-
-export function countCombinations(itemCount: number, size: number): number {
-  return size === 0 ? 1 : (countCombinations(itemCount - 1, size - 1) * itemCount) / size;
 }
 
 function listOpponents([teamA, teamB]: PlannedMatch): number[][] {

@@ -11,9 +11,9 @@ import type { ScheduleRequest } from '@/lib/scheduling/types';
 export function createOptionTerms(request: ScheduleRequest, history: History): MatchTerm[] {
   const { playerCount, fixedPairs, separatedPairs, genders, levels, mixGroups } = request;
   const terms: MatchTerm[] = [];
-  if (fixedPairs?.length) terms.push(createFixedPairTerm());
+  if (fixedPairs?.length) terms.push(createFixedPairTerm(fixedPairs.length));
   if (separatedPairs?.length) terms.push(createSeparatedPairTerm(separatedPairs, playerCount));
-  if (genders?.some((gender) => gender !== null)) terms.push(createMixedDoublesTerm(genders));
+  if (genders?.some((gender) => gender !== null)) terms.push(createMixedDoublesTerm(genders, history));
   if (levels?.some((level) => level !== null)) terms.push(createLevelTerm(levels));
   if (mixGroups) terms.push(createMixingTerm(history));
   return terms;

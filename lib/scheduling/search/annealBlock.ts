@@ -19,7 +19,7 @@ const COST_TOLERANCE = 1e-3;
 export function* annealBlock(
   block: readonly Lineup[],
   model: CostModel,
-  { sweepCount, swapsPerSweep, tradesPerSweep }: SearchSettings,
+  { sweepCount, swapsPerSweep, tradesPerSweep, startTemperature }: SearchSettings,
   random: Random,
 ): Generator<void, number> {
   const { history, roundWeights } = model;
@@ -28,7 +28,7 @@ export function* annealBlock(
   let best = { change, players: copyPlayers() };
 
   function sweepLineup(lineup: Lineup, progress: number): void {
-    const temperature = getTemperature(progress) * roundWeights[block[0].roundIndex];
+    const temperature = getTemperature(startTemperature, progress) * roundWeights[block[0].roundIndex];
     const canTradeRests = progress > WARM_UP_SHARE && lineup.players.length > lineup.firstRestSlot;
     for (let attempt = 0; canTradeRests && attempt < tradesPerSweep; attempt++) {
       const swaps = proposeRestTrade(lineup, block, history, random);

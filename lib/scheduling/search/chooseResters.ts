@@ -35,6 +35,11 @@ function sortUnits(units: Unit[]): Unit[] {
   return units.sort((a, b) => sumBy(a, rankPlayer) - sumBy(b, rankPlayer));
 }
 
+function getMeanRestCount(units: readonly Unit[], addedRestCount: number): number {
+  const members = units.flat();
+  return (sumBy(members, ({ restCount }) => restCount) + addedRestCount) / members.length;
+}
+
 function listPlayers(units: readonly Unit[]): number[] {
   return units.flat().map(({ player }) => player);
 }
@@ -50,10 +55,14 @@ export function chooseResters(
     ...pairs.slice(0, pairCount),
     ...singles.slice(0, restingCount - 2 * pairCount),
   ];
-  // On a tie the most pairs rest, since singles can fill any later gap.
+  /** Keeps pairs and singles at the same pace, so that the pairs do not all rest in the same rounds. */
+  const measureImbalance = (pairCount: number): number =>
+    Math.abs(
+      getMeanRestCount(pairs, 2 * pairCount) - getMeanRestCount(singles, restingCount - 2 * pairCount),
+    );
   const pairCounts = listIndexes(pairs.length + 1)
     .filter((pairCount) => 2 * pairCount <= restingCount && restingCount - 2 * pairCount <= singles.length)
-    .reverse();
+    .sort((a, b) => measureImbalance(a) - measureImbalance(b) || b - a);
   const restingUnits = listRestingUnits(
     findMinBy(pairCounts, (pairCount) => sumBy(listRestingUnits(pairCount).flat(), rankForEqualPlay)),
   );

@@ -8,7 +8,7 @@ export const PENALTIES = {
   previousPartner: 2e7,
   repeatedMatch: 1e6,
   consecutiveRest: 2e4,
-  sameGenderTeam: 400,
+  sameGenderTeam: 600,
 } as const;
 
 /** The objective is the mean of the cost after each round plus this share of the final cost. */

@@ -3,6 +3,7 @@ import { chooseResters, type RestCandidate } from './chooseResters';
 import type { Lineup } from './lineup';
 import { findOpeningPlayers } from '@/lib/scheduling/findOpeningPlayers';
 import type { History } from '@/lib/scheduling/history';
+import { interleaveGenders } from '@/lib/scheduling/options/interleaveGenders';
 import { shuffleItems, type Random } from '@/lib/scheduling/random';
 import { listAvailablePlayers } from '@/lib/scheduling/rounds';
 import { countRounds, getAdjacentRounds, getRoundsAfter } from '@/lib/scheduling/roundSet';
@@ -13,7 +14,7 @@ import type { OpenRound, ScheduleRequest } from '@/lib/scheduling/types';
 export type Drafter = (round: OpenRound, roundIndex: number) => Lineup;
 
 export function createDrafter(request: ScheduleRequest, history: History, random: Random): Drafter {
-  const { fixedPairs = [] } = request;
+  const { fixedPairs = [], genders } = request;
   const { restRounds } = history;
   const arrivals = listArrivals(request.rounds);
 
@@ -33,7 +34,8 @@ export function createDrafter(request: ScheduleRequest, history: History, random
       history,
     );
 
-    const candidates = shuffleItems(random, availablePlayers.slice(openingPlayers.length)).map((player) => ({
+    const shuffled = shuffleItems(random, availablePlayers.slice(openingPlayers.length));
+    const candidates = (genders ? interleaveGenders(shuffled, genders) : shuffled).map((player) => ({
       player,
       restCount: arrivalOffsets[player] + countRounds(restRounds[player]),
       restsInAdjacentRound: (restRounds[player] & getAdjacentRounds(roundIndex)) !== 0,

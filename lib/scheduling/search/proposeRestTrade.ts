@@ -33,11 +33,8 @@ export function proposeRestTrade(
       ? pickInteger(random, firstRestSlot, players.length)
       : players.indexOf(restingPartner);
   if (secondSlot === restSlot) return undefined;
-  const secondSwaps = listTradeSwaps(
-    { lineup, courtSlot: getTeammateSlot(courtSlot), restSlot: secondSlot },
-    block,
-    history,
-  );
+  const secondSwap = { lineup, courtSlot: getTeammateSlot(courtSlot), restSlot: secondSlot };
+  const secondSwaps = listTradeSwaps(secondSwap, block, history);
   return secondSwaps && [...swaps, ...secondSwaps];
 }
 

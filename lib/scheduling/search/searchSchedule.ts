@@ -20,7 +20,7 @@ type Run = { block: Lineup[]; cost: number; breaksRule: boolean };
 export function* searchSchedule(
   request: ScheduleRequest,
   random: Random,
-  getSettings = getPhoneSettings,
+  settings = getPhoneSettings(request),
 ): Generator<number, PlannedRound[]> {
   const history = createHistory(request.playerCount);
   const plannedRounds: PlannedRound[] = [];
@@ -35,7 +35,6 @@ export function* searchSchedule(
   });
   const model = createCostModel(request, history);
   const draftLineup = createDrafter(request, history, random);
-  const settings = getSettings(Math.max(1, ...openRounds.map(({ round }) => round.courtCount)));
 
   /** Drafts and anneals rounds, and leaves history as it was. */
   function* runBlock(rounds: readonly IndexedRound[], progress: number): Generator<number, Run> {
@@ -57,10 +56,14 @@ export function* searchSchedule(
     return { block, cost, breaksRule: cost - restCost >= MIN_RULE_PENALTY };
   }
 
-  const blocks = splitEvenly(openRounds, settings.blockSize);
   let isRelaxing = false;
-  for (const [blockIndex, rounds] of blocks.entries()) {
-    const progress = blockIndex / blocks.length;
+  for (let start = 0; start < openRounds.length;) {
+    // The blocks are as equal as possible, with the larger ones last.
+    const remainingCount = openRounds.length - start;
+    const blockSize = Math.floor(remainingCount / Math.ceil(remainingCount / settings.blockSize));
+    const rounds = openRounds.slice(start, start + blockSize + settings.lookaheadSize);
+    const progress = start / openRounds.length;
+
     let best = yield* runBlock(rounds, progress);
     for (let runIndex = 1; runIndex < settings.maxRunCount; runIndex++) {
       // When the previous block had to break a rule too, the rule is most likely unattainable.
@@ -69,17 +72,12 @@ export function* searchSchedule(
       if (run.cost < best.cost) best = run;
     }
     isRelaxing = best.breaksRule;
-    best.block.forEach((lineup, index) => {
+
+    best.block.slice(0, blockSize).forEach((lineup, index) => {
       toggleLineup(history, lineup);
       plannedRounds[lineup.roundIndex] = toPlannedRound(lineup.players, rounds[index].round.courtCount);
     });
+    start += blockSize;
   }
   return plannedRounds;
-}
-
-/** Splits items into the fewest chunks of at most maxSize items, with the larger chunks last. */
-function splitEvenly<Item>(items: readonly Item[], maxSize: number): Item[][] {
-  if (items.length === 0) return [];
-  const firstSize = Math.floor(items.length / Math.ceil(items.length / maxSize));
-  return [items.slice(0, firstSize), ...splitEvenly(items.slice(firstSize), maxSize)];
 }

@@ -1,11 +1,10 @@
 import type { Random } from '@/lib/scheduling/random';
 
-const START_TEMPERATURE = 2;
 const END_TEMPERATURE = 0.5;
 
 /** Returns the temperature, in units of cost, which falls geometrically as progress goes from 0 to 1. */
-export function getTemperature(progress: number): number {
-  return START_TEMPERATURE * (END_TEMPERATURE / START_TEMPERATURE) ** progress;
+export function getTemperature(startTemperature: number, progress: number): number {
+  return startTemperature * (END_TEMPERATURE / startTemperature) ** progress;
 }
 
 /** Returns the largest increase in cost to accept. An increase x passes with probability e^(−x / temperature). */
