@@ -1,6 +1,8 @@
 import type { SurfaceInput, TimerAlert } from './types';
 import { getDeadline, listRunningMatches } from '@/lib/session/matches';
 
+export const ALERT_ID_PREFIX = 'alert-';
+
 /** Returns one alert for each deadline of the running matches, past deadlines included. */
 export function listTimerAlerts({ schedule, translator: { t } }: SurfaceInput): TimerAlert[] {
   if (!schedule) return [];
@@ -12,7 +14,7 @@ export function listTimerAlerts({ schedule, translator: { t } }: SurfaceInput): 
     courtTitlesByDeadline.set(deadline, [...(courtTitlesByDeadline.get(deadline) ?? []), courtTitle]);
   }
   return [...courtTitlesByDeadline].map(([deadline, courtTitles]) => ({
-    id: `alert-${deadline}`,
+    id: `${ALERT_ID_PREFIX}${deadline}`,
     deadline,
     title: t('surfaces.alertTitle', { courts: courtTitles.join(t('common.listSeparator')) }),
     body: t('surfaces.alertBody', { count: schedule.timerMinutes }),

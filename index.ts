@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { AppRoot } from './AppRoot';
+import { createDeviceServices } from '@/lib/services/device/createDeviceServices';
+
+// At module scope, because Android runs the widget and notification handlers without mounting a component.
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDeviceExporter } from './createDeviceExporter';
+import { createDeviceNotifier } from './createDeviceNotifier';
+import { createDeviceWeatherServices } from './createDeviceWeatherServices';
+import { createDeviceWidgetBridge } from './createDeviceWidgetBridge';
+import { createStubAdSlot } from './createStubAdSlot';
+import { createStubBilling } from './createStubBilling';
+import type { Services } from '@/lib/services/Services';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: AsyncStorage,
+    notifier: createDeviceNotifier(),
+    widgetBridge: createDeviceWidgetBridge(),
+    billing: createStubBilling(),
+    adSlot: createStubAdSlot(),
+    exporter: createDeviceExporter(),
+    weather: createDeviceWeatherServices(),
+  };
+}
