@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** In characters as countCharacters counts them. */
 export const MAX_NAME_LENGTH = 20;
@@ -29,4 +29,9 @@ export function countCharacters(name: string): number {
 /** Returns a key that is equal for names that differ only in case, width or apostrophe style. */
 export function getNameKey(name: string): string {
   return name.normalize('NFKC').toUpperCase().toLowerCase().replaceAll('’', "'");
+}
+
+export function getInitial(name: string): string {
+  const [initial = ''] = splitGraphemes(name);
+  return initial.toUpperCase();
 }
