@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const MAX_LATITUDE = 90;
 export const MAX_LONGITUDE = 180;
+export const KM_PER_DEGREE = 111.2;
 
 export const coordinatesSchema = z.object({
   latitude: z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE),
@@ -22,6 +23,14 @@ export function roundCoordinates({ latitude, longitude }: Coordinates): Coordina
 
 export function areCoordinatesEqual(first: Coordinates, second: Coordinates): boolean {
   return first.latitude === second.latitude && first.longitude === second.longitude;
+}
+
+/** An equirectangular approximation, accurate over tens of kilometers. */
+export function getDistanceKm(first: Coordinates, second: Coordinates): number {
+  const longitudeGap = Math.abs(first.longitude - second.longitude);
+  const eastwardDegrees =
+    Math.min(longitudeGap, 360 - longitudeGap) * Math.cos((first.latitude * Math.PI) / 180);
+  return Math.hypot(first.latitude - second.latitude, eastwardDegrees) * KM_PER_DEGREE;
 }
 
 /** Returns, for example, "35.68°N 139.69°E". */
