@@ -1,4 +1,6 @@
-import type { ForecastResponse } from '@/lib/weather/parseForecastResponse';
+import { parseForecastResponse, type ForecastResponse } from '@/lib/weather/parseForecastResponse';
+import { createPlace, type Place } from '@/lib/weather/place';
+import type { WeatherState } from '@/store/useWeatherStore';
 
 const SLOT_SECONDS = 900;
 const DAY_SECONDS = 86_400;
@@ -42,4 +44,21 @@ export function createSampleResponse(time: number, options: SampleForecastOption
       ...daily,
     },
   };
+}
+
+export const SAMPLE_PLACE = createPlace(
+  'manual',
+  { latitude: 35.44, longitude: 139.64 },
+  { name: 'Yokohama', japaneseName: '横浜' },
+);
+
+/** Returns the stored state of place with a forecast that was fetched ageMinutes ago. */
+export function createSampleWeather(
+  ageMinutes: number,
+  options: SampleForecastOptions = {},
+  place: Place = SAMPLE_PLACE,
+): WeatherState {
+  const fetchedAt = Date.now() - ageMinutes * 60_000;
+  const response = createSampleResponse(fetchedAt, options);
+  return { place, forecast: parseForecastResponse(response, place.coordinates, fetchedAt) };
 }

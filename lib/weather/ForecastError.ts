@@ -1,4 +1,6 @@
-export type ForecastFailure = 'offline' | 'timeout' | 'rateLimited' | 'rejected' | 'server' | 'malformed';
+/** 'offline' is reported by the device before any request; 'network' is a request that got no response. */
+export type ForecastFailure =
+  'offline' | 'network' | 'timeout' | 'rateLimited' | 'rejected' | 'server' | 'malformed';
 
 export class ForecastError extends Error {
   override readonly name = 'ForecastError';
@@ -9,4 +11,8 @@ export class ForecastError extends Error {
   ) {
     super(message);
   }
+}
+
+export function getForecastFailure(error: unknown): ForecastFailure {
+  return error instanceof ForecastError ? error.failure : 'network';
 }

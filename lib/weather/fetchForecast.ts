@@ -4,7 +4,7 @@ import type { Forecast } from './forecast';
 import { ForecastError, type ForecastFailure } from './ForecastError';
 import { parseForecastResponse } from './parseForecastResponse';
 
-export const REQUEST_TIMEOUT_MS = 8000;
+const REQUEST_TIMEOUT_MS = 8000;
 
 const FORECAST_PARAMETERS = {
   minutely_15: 'precipitation',
@@ -18,7 +18,7 @@ const FORECAST_PARAMETERS = {
 
 function classifyError({ code, response }: AxiosError): ForecastFailure {
   if (code === AxiosError.ETIMEDOUT) return 'timeout';
-  if (!response) return 'offline';
+  if (!response) return 'network';
   if (response.status === 429) return 'rateLimited';
   return response.status >= 400 && response.status < 500 ? 'rejected' : 'server';
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { coordinatesSchema } from './coordinates';
 
 export const SLOT_DURATION_MS = 15 * 60_000;
-export const CACHE_LIFETIME_MS = 15 * 60_000;
+const CACHE_LIFETIME_MS = 15 * 60_000;
 
 /** A null value is unknown. */
 const rainSlotSchema = z.object({ startTime: z.number(), precipitationMm: z.number().nullable() });
