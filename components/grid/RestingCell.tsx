@@ -12,7 +12,7 @@ type RestingCellProps = { round: Round; roundIndex: number; isCurrent: boolean }
 
 export function RestingCell({ round, roundIndex, isCurrent }: RestingCellProps): ReactElement {
   const { t } = useTranslation();
-  const { labels, restLabels, restFontSize, restWidth, areRestsStacked } = useGridSettings().layout;
+  const { labels, restLabels, restFontSize, restWidth, restColumnCount } = useGridSettings().layout;
   const isDone = round.matches.every((match) => match.state === 'done');
   return (
     <View
@@ -21,16 +21,17 @@ export function RestingCell({ round, roundIndex, isCurrent }: RestingCellProps):
         round: roundIndex + 1,
         names: formatNames(t, round.resting, labels),
       })}
-      style={[styles.cell, !areRestsStacked && styles.wrapped, { width: restWidth }, isDone && styles.done]}
+      style={[styles.cell, { width: restWidth }, isDone && styles.done]}
     >
       {round.resting.map((key, index) => (
-        <PlayerName
-          key={index}
-          playerKey={key}
-          label={restLabels[key]}
-          fontSize={restFontSize}
-          color={isCurrent || isDone ? 'text' : 'textSecondary'}
-        />
+        <View key={index} style={[styles.slot, { width: `${100 / restColumnCount}%` }]}>
+          <PlayerName
+            playerKey={key}
+            label={restLabels[key]}
+            fontSize={restFontSize}
+            color={isCurrent || isDone ? 'text' : 'textSecondary'}
+          />
+        </View>
       ))}
       {round.resting.length === 0 && <Text color="textSecondary">–</Text>}
     </View>
@@ -38,7 +39,13 @@ export function RestingCell({ round, roundIndex, isCurrent }: RestingCellProps):
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: 10 },
+  cell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  slot: { alignItems: 'center' },
   done: { opacity: ENDED_OPACITY },
 });

@@ -13,6 +13,8 @@ import { standardTiming } from '@/lib/theme/motion';
 import { spacing } from '@/lib/theme/tokens';
 
 const ENTER_DISTANCE = 48;
+/** Leaves room for a toast, whose Undo would otherwise lie over Close. */
+const TOP_MARGIN = 56;
 
 type SheetProps = {
   title: string;
@@ -65,7 +67,7 @@ export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children 
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
-        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.container, { paddingTop: insets.top + TOP_MARGIN }]}
       >
         <Animated.View
           style={[

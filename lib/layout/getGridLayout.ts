@@ -1,3 +1,4 @@
+import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import { getPlayerLabels, type PlayerLabels } from '@/lib/session/players';
 import type { PlayerRef, Schedule } from '@/lib/session/types';
 import { estimateTextWidth } from './estimateTextWidth';
@@ -11,11 +12,13 @@ export const VERSUS_WIDTH = 24;
 
 /** Sizes at BASE_WIDTH by court count, from 1. maxFontScale limits system font scaling to what a column holds. */
 const COLUMN_SIZES = [
-  { restWidth: 84, nameSize: 20, numberSize: 32, timerSize: 48, restSize: 15, maxFontScale: 2 },
+  { restWidth: 88, nameSize: 20, numberSize: 32, timerSize: 48, restSize: 15, maxFontScale: 2 },
   { restWidth: 60, nameSize: 19, numberSize: 27, timerSize: 40, restSize: 15, maxFontScale: 1.6 },
   { restWidth: 52, nameSize: 17, numberSize: 24, timerSize: 30, restSize: 14, maxFontScale: 1.3 },
 ];
 const BASE_WIDTH = 360;
+/** More resters than this take two columns, if their names fit. */
+const MAX_STACKED_REST_COUNT = 3;
 const MAX_WIDTH_SCALE = 1.2;
 const NUMBER_REST_FONT_SIZE = 18;
 
@@ -30,8 +33,7 @@ export type GridLayout = {
   areTeamsSideBySide: boolean;
   /** True when a team's two names take a line each. */
   areNamesStacked: boolean;
-  /** False where resters share lines: numerals, and the wide column beside 1 court. */
-  areRestsStacked: boolean;
+  restColumnCount: number;
   labels: PlayerLabels;
   cellLabels: PlayerLabels;
   restLabels: PlayerLabels;
@@ -66,6 +68,8 @@ export function getGridLayout({
   const teamWidth = (areTeamsSideBySide ? (cellWidth - VERSUS_WIDTH) / 2 : cellWidth) / nameFontSize;
   const [widest, secondWidest] = players.map(({ label }) => estimateTextWidth(label)).sort((a, b) => b - a);
 
+  const restCount = players.length - PLAYERS_PER_COURT * courtCount;
+
   return {
     courtCount,
     restWidth,
@@ -74,7 +78,7 @@ export function getGridLayout({
     restFontSize,
     areTeamsSideBySide,
     areNamesStacked: widest + estimateTextWidth('·') + secondWidest > teamWidth,
-    areRestsStacked: mode === 'name' && courtCount > 1,
+    restColumnCount: 2 * widest * restFontSize < restWidth && restCount > MAX_STACKED_REST_COUNT ? 2 : 1,
     labels: getPlayerLabels(players),
     cellLabels: getShortLabels(players, teamWidth),
     restLabels: getShortLabels(players, restWidth / restFontSize),

@@ -74,8 +74,15 @@ export const scheduleScreenshots: Screenshot[] = [
     t('players.leaveLabel', { name: 'Aiko' }),
     t('players.leaveLabel', { name: 'Ben' }),
   ]),
-  pressInOrder('players-planning', 'largest-schedule', (t) => [
-    t('players.title'),
-    t('players.leaveLabel', { name: 'Aiko' }),
-  ]),
+  {
+    name: 'players-planning',
+    scenario: 'largest-schedule',
+    prepare: async ({ page, t, press }) => {
+      await press(t('players.title'));
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+      await page.getByLabel(t('players.leaveLabel', { name: 'Aiko' })).click();
+      await page.getByText(t('schedule.planning')).waitFor();
+    },
+  },
 ];
