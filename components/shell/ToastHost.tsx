@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastView } from './ToastView';
-import { useSheetCountStore } from '@/components/ui/useSheetCountStore';
+import { useSheetStackStore } from '@/components/ui/useSheetStackStore';
 import { CONTROL_HEIGHT, spacing } from '@/lib/theme/tokens';
 import { useToastStore } from '@/store/useToastStore';
 
@@ -13,7 +13,7 @@ const BOTTOM_BAR_HEIGHT = CONTROL_HEIGHT + 2 * spacing.md;
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const { status, error } = useToastStore();
-  const isSheetOpen = useSheetCountStore((sheetCount) => sheetCount > 0);
+  const isSheetOpen = useSheetStackStore(({ sheetIds }) => sheetIds.length > 0);
   const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
   const position =
     isSheetOpen || isKeyboardOpen

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetCountStore } from './useSheetCountStore';
+import { useSheetStackStore } from './useSheetStackStore';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { spacing } from '@/lib/theme/tokens';
 
@@ -18,7 +18,7 @@ type ScreenProps = {
 export function Screen({ header, footer, hasOwnScroll = false, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useSheetCountStore((sheetCount) => sheetCount > 0);
+  const isCovered = useSheetStackStore(({ sheetIds }) => sheetIds.length > 0);
   const [footerHeight, setFooterHeight] = useState(0);
   const bodyInset = footer ? 0 : insets.bottom;
   return (

@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useSheetCountStore } from './useSheetCountStore';
+import { pushSheet, useSheetStackStore } from './useSheetStackStore';
 import { useBackButton } from '@/lib/hooks/useBackButton';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
@@ -36,6 +36,8 @@ export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const id = useId();
+  const isCovered = useSheetStackStore(({ sheetIds }) => sheetIds.slice(0, -1).includes(id));
   const visibility = useSharedValue(0);
   const scrimAnimation = useAnimatedStyle(() => ({ opacity: visibility.get() }));
   const panelAnimation = useAnimatedStyle(() => ({
@@ -43,20 +45,16 @@ export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children 
   }));
 
   useBackButton(onClose);
-  useEffect(() => {
-    visibility.set(withTiming(1, standardTiming));
-    useSheetCountStore.setState((sheetCount) => sheetCount + 1);
-    return () => {
-      Keyboard.dismiss();
-      useSheetCountStore.setState((sheetCount) => sheetCount - 1);
-    };
-  }, [visibility]);
+  useEffect(() => pushSheet(id), [id]);
+  useEffect(() => visibility.set(withTiming(1, standardTiming)), [visibility]);
+  useEffect(() => () => Keyboard.dismiss(), []);
 
   return (
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
