@@ -15,6 +15,8 @@ export class WriteQueue {
   ) {}
 
   enqueue(key: string, value: string | null): void {
+    // A removal can depend on earlier writes, such as a copy of the value, so it moves to the tail.
+    if (value === null) this.pendingValues.delete(key);
     this.pendingValues.set(key, value);
     void this.flush();
   }
@@ -26,9 +28,10 @@ export class WriteQueue {
   }
 
   private async writePendingValues(): Promise<void> {
-    for (const [key, value] of this.pendingValues) {
+    while (this.pendingValues.size > 0) {
+      const [[key, value]] = this.pendingValues;
       await (value === null ? this.storage.removeItem(key) : this.storage.setItem(key, value));
-      // A value queued during the write stays for the flush that its enqueue started.
+      // A value queued for key during the write stays in the queue.
       if (this.pendingValues.get(key) === value) this.pendingValues.delete(key);
     }
   }
