@@ -26,7 +26,7 @@ export function ScheduleMenuSheet({
     <Sheet title={`${date} · ${time}`} onClose={onClose}>
       <Text color="textSecondary">{[players, courts, rounds].join(' · ')}</Text>
       <RowGroup>
-        <ActionRow icon="share-outline" title={t('home.share')} onPress={onShare} />
+        <ActionRow icon="share-outline" title={t('share.title')} onPress={onShare} />
         <ActionRow icon="trash-outline" color="danger" title={t('common.delete')} onPress={onDelete} />
       </RowGroup>
     </Sheet>

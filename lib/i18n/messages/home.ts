@@ -34,7 +34,6 @@ export const homeMessages = defineMessages({
     unreadableTitle: 'Unreadable schedule',
     unreadableHint: "Its saved data couldn't be opened.",
     deleteUnreadable: 'Delete the unreadable schedule',
-    share: 'Share or print',
     deleteTitle: 'Delete this schedule?',
     deleteMessage:
       "Its matches, times and scores are deleted from this phone. Your members stay. This can't be undone.",
@@ -71,7 +70,6 @@ export const homeMessages = defineMessages({
     unreadableTitle: '読み込めない対戦表',
     unreadableHint: '保存データを開けませんでした。',
     deleteUnreadable: '読み込めない対戦表を削除',
-    share: '共有・印刷',
     deleteTitle: 'この対戦表を削除しますか？',
     deleteMessage: '試合、時間、スコアをこの端末から削除します。メンバーは残ります。元には戻せません。',
     deleted: '対戦表を削除しました',
@@ -111,7 +109,6 @@ export const homeMessages = defineMessages({
     unreadableTitle: 'Cuadro ilegible',
     unreadableHint: 'No se pudieron abrir sus datos.',
     deleteUnreadable: 'Eliminar el cuadro ilegible',
-    share: 'Compartir o imprimir',
     deleteTitle: '¿Eliminar este cuadro?',
     deleteMessage:
       'Sus partidos, tiempos y resultados se borran de este teléfono. Tus miembros se conservan. No se puede deshacer.',
