@@ -13,8 +13,8 @@ export function ActivityMark({ kind, hasStarted }: ActivityMarkProps): ReactElem
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  mark: { flex: 1, borderRadius: 3 },
-  game: { height: 10, borderWidth: 1, borderColor: colors.outline },
+  mark: { flex: 1, borderRadius: 3, borderWidth: 1, borderColor: 'transparent' },
+  game: { height: 10, borderColor: colors.outline },
   startedGame: { borderColor: colors.accentText, backgroundColor: colors.accentText },
-  rest: { height: 3, backgroundColor: colors.secondaryAccent },
+  rest: { height: 3, borderColor: colors.secondaryAccent, backgroundColor: colors.secondaryAccent },
 }));

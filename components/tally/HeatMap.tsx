@@ -10,6 +10,7 @@ import { getMaxMeetingCount, type MeetingMatrix, type Relation } from '@/lib/ses
 import { spacing } from '@/lib/theme/tokens';
 
 const CELL_GAP = 2;
+const MAX_SPLIT_ROW_HEIGHT = 20;
 const SHEET_BORDER_WIDTH = 1;
 
 type HeatMapProps = { labels: readonly string[]; matrix: MeetingMatrix; relation: Relation };
@@ -19,12 +20,13 @@ export function HeatMap({ labels, matrix, relation }: HeatMapProps): ReactElemen
   const translator = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = width - 2 * (spacing.gutter + SHEET_BORDER_WIDTH);
-  const { cellSize, rowLabelWidth, labelLength, columnGroups } = getHeatMapLayout(
+  const { shortLabels, cellSize, rowLabelWidth, labelLength, columnGroups } = getHeatMapLayout(
     labels,
     contentWidth,
     fontScale,
   );
   const cellWidth = cellSize - CELL_GAP;
+  const rowHeight = columnGroups.length > 1 ? Math.min(cellWidth, MAX_SPLIT_ROW_HEIGHT) : cellWidth;
   const maxCount = getMaxMeetingCount(matrix);
 
   function describeRow(rowIndex: number): string {
@@ -53,23 +55,28 @@ export function HeatMap({ labels, matrix, relation }: HeatMapProps): ReactElemen
     <View style={styles.grids}>
       {columnGroups.map((columnIndexes, groupIndex) => (
         <View key={groupIndex} aria-hidden={groupIndex > 0} style={styles.grid}>
+          {columnGroups.length > 1 && (
+            <Text aria-hidden variant="captionStrong" color="textSecondary">
+              {translator.t('tally.heatMapPart', { number: groupIndex + 1, total: columnGroups.length })}
+            </Text>
+          )}
           <View aria-hidden style={[styles.row, styles.head]}>
             <View style={{ width: rowLabelWidth }} />
             {columnIndexes.map((columnIndex) => (
               <HeatMapColumnLabel
                 key={columnIndex}
-                label={labels[columnIndex]}
+                label={shortLabels[columnIndex]}
                 width={cellWidth}
                 labelLength={labelLength}
               />
             ))}
           </View>
-          {labels.map((label, rowIndex) => (
+          {shortLabels.map((label, rowIndex) => (
             <View
               key={rowIndex}
               accessible
               aria-label={groupIndex === 0 ? describeRow(rowIndex) : undefined}
-              style={[styles.row, { minHeight: cellWidth }]}
+              style={[styles.row, { minHeight: rowHeight }]}
             >
               <Text
                 variant="name"

@@ -28,8 +28,11 @@ type PlayerTableProps = { columns: { heading: string; width: number }[]; rows: P
 export function PlayerTable({ columns, rows }: PlayerTableProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isStacked = useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
-  const columnStyles = columns.map(({ width }): ViewStyle => (isStacked ? { flex: width } : { width }));
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const columnStyles = columns.map(({ width }): ViewStyle =>
+    isStacked ? { flex: width } : { width: width * fontScale },
+  );
   return (
     <View>
       <View aria-hidden style={[styles.line, styles.head]}>
@@ -77,7 +80,13 @@ export function PlayerTable({ columns, rows }: PlayerTableProps): ReactElement {
             <View style={styles.line}>
               {row.figures.map(({ value, suffix }, columnIndex) => (
                 <View key={columns[columnIndex].heading} style={columnStyles[columnIndex]}>
-                  <Text variant="number" isCentered style={styles.value}>
+                  <Text
+                    variant="number"
+                    isCentered
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                    style={styles.value}
+                  >
                     {value}
                     {suffix !== undefined && (
                       <Text variant="number" color="textSecondary" style={styles.suffix}>
@@ -106,9 +115,9 @@ const useStyles = createThemedStyles((colors) => ({
   head: { paddingBottom: spacing.sm },
   heading: { fontSize: 13 },
   row: { gap: spacing.xs, paddingVertical: 10, borderTopWidth: 1, borderColor: colors.border },
-  player: { flex: 1 },
+  player: { flex: 1, minWidth: 0 },
   rank: { minWidth: 32, paddingRight: spacing.xs, fontSize: 18 },
-  name: { flex: 1, fontSize: 18 },
-  value: { fontSize: 20 },
+  name: { flex: 1, minWidth: 0 },
+  value: { fontSize: 19 },
   suffix: { fontSize: 15 },
 }));

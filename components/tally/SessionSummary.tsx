@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SummaryStandings } from './SummaryStandings';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { Statistic } from '@/components/ui/Statistic';
 import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/lib/format/formatDate';
@@ -13,27 +13,31 @@ import { getStandings } from '@/lib/session/getStandings';
 import { getTally } from '@/lib/session/getTally';
 import { getProgress } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
-import { spacing } from '@/lib/theme/tokens';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { radii, spacing } from '@/lib/theme/tokens';
 
 type SessionSummaryProps = { schedule: Schedule };
 
 /** The card of a finished session. */
 export function SessionSummary({ schedule }: SessionSummaryProps): ReactElement {
+  const styles = useStyles();
   const { t, language } = useTranslation();
   const { doneCount } = getProgress(schedule);
   const minuteCount = countPlayingMinutes(schedule);
   return (
     <Card style={styles.card}>
-      <View>
-        <View style={styles.header}>
-          <Text variant="label" color="textSecondary" style={styles.date}>
-            {formatDate(schedule.createdAt, language, 'short')}
-          </Text>
-          <Chip label={t('tally.finished')} icon="checkmark" tone="accent" />
+      <View style={styles.header}>
+        <View style={styles.badge}>
+          <Icon name={schedule.keepScores ? 'trophy' : 'flag'} size={22} color="onAccent" />
         </View>
-        <Text variant="title" role="heading">
-          {t('tally.summaryTitle')}
-        </Text>
+        <View style={styles.titles}>
+          <Text variant="heading" role="heading">
+            {t('tally.summaryTitle')}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDate(schedule.createdAt, language, 'long')}
+          </Text>
+        </View>
       </View>
       <View style={styles.statistics}>
         <Statistic value={String(doneCount)} label={t('tally.matchUnit', { count: doneCount })} />
@@ -50,9 +54,17 @@ export function SessionSummary({ schedule }: SessionSummaryProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  date: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  badge: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+  titles: { flex: 1 },
   statistics: { flexDirection: 'row', gap: spacing.sm },
-});
+}));

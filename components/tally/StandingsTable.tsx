@@ -35,8 +35,8 @@ export function StandingsTable({ standings }: StandingsTableProps): ReactElement
     <PlayerTable
       columns={[
         { heading: t('tally.record'), width: 68 },
-        { heading: t('tally.pointDifference'), width: 44 },
-        { heading: t('tally.winRate'), width: 44 },
+        { heading: t('tally.pointDifference'), width: 42 },
+        { heading: t('tally.winRate'), width: 48 },
       ]}
       rows={standings.map((standing) => createRow(standing, translator))}
     />

@@ -1,6 +1,7 @@
 import { CELL_INSET, CONTENT_WIDTH, TABLE_FONT_SIZE } from './pageStyles';
 import type { Block, PrintTable } from './paginateTables';
 import { renderPhrases } from './renderPhrases';
+import { renderRow } from './renderRow';
 import { formatAbsences } from '@/lib/format/formatAbsences';
 import type { Translator } from '@/lib/i18n/translators';
 import { getTally, type PlayerTally } from '@/lib/session/getTally';
@@ -37,12 +38,8 @@ export function createTallyTable(schedule: Schedule, translator: Translator): Pr
   return {
     title: t('tally.title'),
     headHtml: `<th>${t('tally.player')}</th>${countHeads.join('')}`.repeat(2),
-    rows: cells.slice(0, rowCount).map((left, rowIndex) => {
-      const right = cells.at(rowCount + rowIndex) ?? EMPTY_CELLS;
-      return {
-        html: left.html + right.html,
-        height: Math.max(left.height, right.height) + CELL_INSET.height,
-      };
-    }),
+    rows: cells
+      .slice(0, rowCount)
+      .map((leftCells, rowIndex) => renderRow([leftCells, cells.at(rowCount + rowIndex) ?? EMPTY_CELLS])),
   };
 }

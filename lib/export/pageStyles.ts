@@ -16,7 +16,8 @@ export const TABLE_HEAD_HEIGHT = 26;
 export const FOOTNOTE_HEIGHT = 20;
 /** The horizontal and vertical space of a cell's padding and border. */
 export const CELL_INSET = { width: 13, height: 9 };
-export const TEAM_MARK_WIDTH = 17;
+export const ROUND_NUMBER_HEIGHT = 25;
+export const TEAM_MARK_WIDTH = 18;
 export const TEAM_GAP = 5;
 export const SCORE_WIDTH = 28;
 
@@ -38,16 +39,25 @@ h2 { height: ${TABLE_TITLE_HEIGHT}px; padding-top: 16px; font-size: 16px; }
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 tr { page-break-inside: avoid; }
 th, td { padding: 4px 6px; border: 1px solid #000; text-align: left; }
+td[rowspan='2'], td:only-child { border-bottom-width: 2px; }
+td:only-child { padding-bottom: 3px; }
 th { height: ${TABLE_HEAD_HEIGHT}px; border-bottom-width: 2px; font-size: 11px; white-space: nowrap; }
 small { font-size: 11px; font-weight: 400; }
 .figure { text-align: center; white-space: nowrap; }
-.round { font-size: 20px; font-weight: 700; }
+.round { font-size: 20px; line-height: ${ROUND_NUMBER_HEIGHT}px; font-weight: 700; }
 .name { display: inline-block; max-width: 100%; vertical-align: top; unicode-bidi: isolate; }
 .team { display: flex; align-items: center; font-weight: 700; }
-.team + .team { margin-top: ${(TEAM_GAP - 1) / 2}px; padding-top: ${(TEAM_GAP - 1) / 2}px; border-top: 1px dotted #777; }
+.stacked .team + .team { margin-top: ${(TEAM_GAP - 1) / 2}px; padding-top: ${(TEAM_GAP - 1) / 2}px; border-top: 1px dotted #777; }
 .team > small { flex: none; width: ${TEAM_MARK_WIDTH}px; white-space: nowrap; }
+.team > small > b { font-size: 15px; line-height: 1; }
 .team > div { flex: 1; min-width: 0; }
 .score { flex: none; width: ${SCORE_WIDTH}px; font-size: 15px; line-height: 1; text-align: right; white-space: nowrap; }
-.score:empty::before { content: ''; display: block; height: 15px; margin-left: 4px; border: 1px solid #777; }
+.score:empty::before { content: ''; display: block; height: 15px; margin: 0 4px; border: 1px solid #777; }
+.side-by-side { display: flex; }
+.side-by-side .team { flex: 1; min-width: 0; }
+.side-by-side .team:first-child > div { text-align: right; }
+.side-by-side .team:last-child > small { width: ${TEAM_MARK_WIDTH + CELL_INSET.width / 2}px; text-align: center; }
+.side-by-side .team:last-child > div { order: 1; }
+.side-by-side .score { text-align: center; }
 .footnote { height: ${FOOTNOTE_HEIGHT}px; padding-top: 6px; font-size: 10px; }
 `;

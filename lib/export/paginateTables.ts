@@ -8,7 +8,7 @@ export type PrintTable = {
   title?: string;
   /** The `th` elements. */
   headHtml: string;
-  /** Each holds the `td` elements of one row. */
+  /** Each holds `tr` elements that stay on one page. */
   rows: Block[];
   footnote?: string;
 };
@@ -40,7 +40,7 @@ function splitTable(table: PrintTable): Block[] {
     html: [
       table.title ? `<h2>${escapeHtml(table.title)}</h2>` : '',
       `<table><thead><tr>${table.headHtml}</tr></thead><tbody>`,
-      ...rows.map((row) => `<tr>${row.html}</tr>`),
+      ...rows.map((row) => row.html),
       '</tbody></table>',
       table.footnote ? `<p class="footnote">${escapeHtml(table.footnote)}</p>` : '',
     ].join(''),

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
+import { estimatePrintedWidth } from './estimatePrintedWidth';
 import { LINE_HEIGHT_RATIO } from './pageStyles';
 import type { Block } from './paginateTables';
-import { estimateTextWidth } from '@/lib/format/estimateTextWidth';
 
 const SPACE_WIDTH_EM = 0.3;
 
@@ -12,7 +12,7 @@ function countLines(phrases: readonly string[], lineWidthEm: number): number {
   let lineCount = 0;
   let remainingWidth = 0;
   for (const phrase of phrases) {
-    const width = estimateTextWidth(phrase);
+    const width = estimatePrintedWidth(phrase);
     if (width > remainingWidth) {
       lineCount += Math.ceil(width / lineWidthEm);
       remainingWidth = lineWidthEm;

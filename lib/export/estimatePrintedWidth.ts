@@ -10,7 +10,7 @@ function estimateCharacterWidth(character: string): number {
   return EMOJI.test(character) ? 1.4 : 1.02;
 }
 
-/** Returns a slight overestimate of the width of text, in em, in a bold system font. */
-export function estimateTextWidth(text: string): number {
+/** Returns a slight overestimate of the width of text, in em, in the bold system font of the printed sheet. */
+export function estimatePrintedWidth(text: string): number {
   return [...text].reduce((width, character) => width + estimateCharacterWidth(character), 0);
 }
