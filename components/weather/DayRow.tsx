@@ -12,6 +12,8 @@ import { getWeatherCondition } from '@/lib/weather/getWeatherCondition';
 
 const MIN_LIKELY_RAIN_PERCENT = 50;
 const MAX_FONT_SCALE = 1.35;
+/** Larger text leaves the bar no room on a small phone. */
+const MAX_BAR_FONT_SCALE = 1.2;
 const UNKNOWN_SYMBOL = '–';
 const COLUMN_WIDTHS = { day: 48, chance: 38, temperature: 38 };
 
@@ -62,7 +64,7 @@ export function DayRow({ day, isToday, weekRange }: DayRowProps): ReactElement {
       >
         {low ?? UNKNOWN_SYMBOL}
       </Text>
-      <TemperatureBar day={day} weekRange={weekRange} />
+      {fontScale <= MAX_BAR_FONT_SCALE && <TemperatureBar day={day} weekRange={weekRange} />}
       <Text variant="number" maxFontSizeMultiplier={MAX_FONT_SCALE} style={temperatureStyle}>
         {high ?? UNKNOWN_SYMBOL}
       </Text>
@@ -71,7 +73,13 @@ export function DayRow({ day, isToday, weekRange }: DayRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   day: { textTransform: 'capitalize' },
   temperature: { fontSize: 20, textAlign: 'right' },
 });

@@ -3,7 +3,6 @@ import type { Preview } from '@/scripts/preview/openPreview';
 
 /** Scenarios that are captured as they open. */
 const SCENARIO_NAMES = [
-  'weather-rain',
   'weather-dry',
   'weather-storm',
   'weather-missing-values',
@@ -38,6 +37,11 @@ function createSearchScreenshot(name: string, query: string): Screenshot {
 
 export const weatherScreenshots: Screenshot[] = [
   ...SCENARIO_NAMES.map((name) => ({ name, scenario: name })),
+  {
+    name: 'weather-rain',
+    scenario: 'weather-rain',
+    prepare: ({ page, t }) => page.getByText(t('weather.lightThenSteady')).waitFor(),
+  },
   { name: 'weather-loading', scenario: 'weather-timeout' },
   {
     name: 'weather-timeout',
