@@ -2,6 +2,7 @@ import { createSampleRoster, createSampleSchedule, type SampleOptions } from '@/
 import { JAPANESE_NAMES, LONG_NAMES, SHORT_NAMES } from '@/dev/sampleNames';
 import { getScheduleValues } from '@/dev/storedValues';
 import { endMatches } from '@/lib/session/matchTransitions';
+import { MAX_EARLIER_SCHEDULE_COUNT } from '@/store/useScheduleStore';
 import type { Scenario } from './Scenario';
 
 const MID_SESSION: SampleOptions = {
@@ -75,6 +76,24 @@ export const scheduleScenarios: Scenario[] = [
   createScheduleScenario('japanese-names', { ...RUNNING, names: JAPANESE_NAMES, playerCount: 12 }),
   createScheduleScenario('keeping-scores', { ...RUNNING, playerCount: 9, keepScores: true }),
   createScheduleScenario('largest-schedule', { playerCount: 20, courtCount: 3, roundCount: 30 }),
+  {
+    name: 'largest-store',
+    route: '/',
+    createStoredValues: async () => {
+      const schedule = await createSampleSchedule({
+        playerCount: 20,
+        courtCount: 3,
+        roundCount: 30,
+        doneRoundCount: 30,
+      });
+      const schedules = Array.from({ length: MAX_EARLIER_SCHEDULE_COUNT + 1 }, (_, index) => ({
+        ...schedule,
+        id: index + 1,
+      }));
+      const names = Array.from({ length: 500 }, (_, index) => `Member ${index + 1}`);
+      return { roster: createSampleRoster(names, 20), ...getScheduleValues(...schedules) };
+    },
+  },
   createScheduleScenario('finished-session', {
     playerCount: 10,
     roundCount: 6,
