@@ -5,6 +5,7 @@ import { genderSchema, levelSchema, playerPairSchema } from './scheduleSchema';
 import { updateMember, useRosterStore } from './useRosterStore';
 import { COURT_RANGES, MAX_PLAYER_COUNT, MAX_ROUND_COUNT, MIN_PLAYER_COUNT } from '@/lib/scheduling/sizes';
 import type { PlayerKey, PlayerPair } from '@/lib/session/types';
+import { DEFAULT_SETUP_VALUES } from '@/lib/setup/defaultSetupValues';
 import { isSamePair, prunePairs } from '@/lib/setup/pairs';
 import { MAX_TIMER_MINUTES, type PairListName, type PlayerTraits, type SetupValues } from '@/lib/setup/types';
 
@@ -27,22 +28,7 @@ const setupSchema = z.object({
   ),
 });
 
-export const useSetupStore = create<SetupValues>(() => ({
-  mode: 'name',
-  playerCount: 8,
-  // Until the organizer chooses, the nearest valid count to this is the most courts that fit.
-  courtCount: COURT_RANGES.length,
-  roundCount: 10,
-  timerMinutes: 0,
-  start1234: false,
-  mixGroups: false,
-  fixedPairs: [],
-  separatedPairs: [],
-  mixedDoubles: false,
-  balanceLevels: false,
-  keepScores: false,
-  numberedTraits: {},
-}));
+export const useSetupStore = create<SetupValues>(() => DEFAULT_SETUP_VALUES);
 
 export const persistedSetup = persistStore('setup', useSetupStore, setupSchema);
 

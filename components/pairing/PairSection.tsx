@@ -15,6 +15,9 @@ import { useRosterStore } from '@/store/useRosterStore';
 import { addPair, removePair, useSetupStore } from '@/store/useSetupStore';
 import { showToast } from '@/store/useToastStore';
 
+/** Longer names stack, so that a line does not break inside one. */
+const MAX_INLINE_LENGTH = 20;
+
 type PairSectionProps = { listName: PairListName; draft: ScheduleDraft; onAdd: () => void };
 
 export function PairSection({ listName, draft, onAdd }: PairSectionProps): ReactElement {
@@ -33,7 +36,7 @@ export function PairSection({ listName, draft, onAdd }: PairSectionProps): React
       <Row
         key={pair.join()}
         icon={listName === 'fixedPairs' ? 'link' : 'unlink'}
-        title={`${first} · ${second}`}
+        title={[first, second].join(first.length + second.length > MAX_INLINE_LENGTH ? '\n' : ' · ')}
         description={
           isPaused ? t('pairing.paused', { names: absentNames, count: absentLabels.length }) : undefined
         }

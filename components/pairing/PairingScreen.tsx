@@ -3,10 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { PairPickerSheet } from './PairPickerSheet';
 import { PairSection } from './PairSection';
 import { TraitSheet } from './TraitSheet';
+import { FirstProblem } from '@/components/setup/FirstProblem';
+import { OtherProblems } from '@/components/setup/OtherProblems';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -27,8 +27,7 @@ export function PairingScreen({ draft }: PairingScreenProps): ReactElement {
   const { t } = translator;
   const [pickedListName, setPickedListName] = useState<PairListName>();
   const [editedTrait, setEditedTrait] = useState<keyof PlayerTraits>();
-  const { conflicts, warnings } = useMemo(() => reviewDraft(draft, translator), [draft, translator]);
-  const [firstConflict, ...otherConflicts] = conflicts;
+  const review = useMemo(() => reviewDraft(draft, translator), [draft, translator]);
 
   function renderTraitRow(trait: keyof PlayerTraits): ReactElement {
     const count = draft.players.filter((player) => player[trait] !== undefined).length;
@@ -47,7 +46,7 @@ export function PairingScreen({ draft }: PairingScreenProps): ReactElement {
         header={<ScreenHeader title={t('pairing.title')} />}
         footer={
           <>
-            {firstConflict && <FieldError message={firstConflict} />}
+            <FirstProblem review={review} />
             <Button label={t('common.done')} onPress={() => router.dismissTo('/setup')} />
           </>
         }
@@ -86,9 +85,7 @@ export function PairingScreen({ draft }: PairingScreenProps): ReactElement {
             onChange={(keepScores) => updateSetup({ keepScores })}
           />
         </RowGroup>
-        {[...otherConflicts, ...warnings].map((message) => (
-          <Notice key={message} message={message} />
-        ))}
+        <OtherProblems review={review} />
       </Screen>
       {pickedListName && (
         <PairPickerSheet

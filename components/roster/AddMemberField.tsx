@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { nameFieldProps } from './nameFieldProps';
 import type { NameInput } from './useNameInput';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
@@ -30,11 +31,7 @@ export function AddMemberField({ input, isSearchable }: AddMemberFieldProps): Re
             isInvalid={errorMessage !== undefined}
             multiline
             numberOfLines={Math.min(MAX_VISIBLE_LINE_COUNT, countLineBreaks(text) + 1)}
-            submitBehavior="submit"
-            returnKeyType="done"
-            autoCapitalize="words"
-            autoComplete="off"
-            spellCheck={false}
+            {...nameFieldProps}
             style={[styles.field, text !== '' && styles.clearableField]}
           />
           {text !== '' && (

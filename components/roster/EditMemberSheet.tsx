@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DiscardSheet } from './DiscardSheet';
+import { nameFieldProps } from './nameFieldProps';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
@@ -70,11 +71,7 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps): Reac
           onSubmitEditing={saveName}
           isInvalid={problem !== undefined}
           autoFocus
-          submitBehavior="submit"
-          returnKeyType="done"
-          autoCapitalize="words"
-          autoComplete="off"
-          spellCheck={false}
+          {...nameFieldProps}
         />
         {problem && <FieldError message={describeNameProblem(problem, translator)} />}
       </View>

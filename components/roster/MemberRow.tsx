@@ -29,9 +29,14 @@ export const MemberRow = memo(function MemberRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The release of a swipe must not count as a press on the checkbox.
+  const isSwipedRef = useRef(false);
 
   // FlashList recycles this row for other members, who must not inherit an open swipe.
-  useEffect(() => swipeableRef.current?.reset(), [member.id]);
+  useEffect(() => {
+    if (isSwipedRef.current) swipeableRef.current?.reset();
+    isSwipedRef.current = false;
+  }, [member.id]);
 
   function editMember(): void {
     Keyboard.dismiss();
@@ -43,6 +48,12 @@ export const MemberRow = memo(function MemberRow({
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableWillClose={() => {
+        isSwipedRef.current = false;
+      }}
       renderRightActions={() => (
         <SwipeActions onRename={editMember} onDelete={() => deleteMember(member.id)} />
       )}
@@ -53,7 +64,9 @@ export const MemberRow = memo(function MemberRow({
         role="checkbox"
         aria-label={member.name}
         aria-checked={isAttending}
-        onPress={() => onChangeAttendance(member, !isAttending)}
+        onPress={() => {
+          if (!isSwipedRef.current) onChangeAttendance(member, !isAttending);
+        }}
         style={styles.checkbox}
       >
         <View style={styles.avatar}>

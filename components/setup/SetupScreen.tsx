@@ -2,14 +2,14 @@ import { useMemo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CourtSelector } from './CourtSelector';
 import { DraftStatistics } from './DraftStatistics';
+import { FirstProblem } from './FirstProblem';
+import { OtherProblems } from './OtherProblems';
 import { PairingOptionsRow } from './PairingOptionsRow';
 import { RoundRobinNotice } from './RoundRobinNotice';
 import { useNumberField } from './useNumberField';
 import { useScheduleCreation } from '@/components/schedule/useScheduleCreation';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { FieldError } from '@/components/ui/FieldError';
-import { Notice } from '@/components/ui/Notice';
 import { NumberRow } from '@/components/ui/NumberRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -48,7 +48,6 @@ export function SetupScreen({ draft }: SetupScreenProps): ReactElement {
   const summary = summarizeDraft(draft);
   const playerCount = draft.players.length;
   const hasValidNumbers = rounds.isValid && timer.isValid;
-  const [firstConflict] = review.conflicts;
 
   return (
     <>
@@ -62,11 +61,11 @@ export function SetupScreen({ draft }: SetupScreenProps): ReactElement {
         }
         footer={
           <>
-            {firstConflict && <FieldError message={firstConflict} />}
+            <FirstProblem review={review} />
             <Button
               label={t('setup.generate')}
               icon="shuffle"
-              isDisabled={!hasValidNumbers || firstConflict !== undefined}
+              isDisabled={!hasValidNumbers || review.conflicts.length > 0}
               onPress={() => {
                 Keyboard.dismiss();
                 requestSchedule(draft);
@@ -75,9 +74,6 @@ export function SetupScreen({ draft }: SetupScreenProps): ReactElement {
           </>
         }
       >
-        {review.warnings.map((warning) => (
-          <Notice key={warning} message={warning} />
-        ))}
         <Section title={t('setup.courts')}>
           <CourtSelector
             playerCount={playerCount}
@@ -108,6 +104,7 @@ export function SetupScreen({ draft }: SetupScreenProps): ReactElement {
           )}
         </RowGroup>
         <PairingOptionsRow draft={draft} />
+        <OtherProblems review={review} />
         {hasValidNumbers && <DraftStatistics summary={summary} isApproximate={review.hasUnevenGames} />}
         {hasValidNumbers && summary.perfectRoundCount !== undefined && (
           <RoundRobinNotice

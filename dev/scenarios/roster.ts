@@ -1,7 +1,7 @@
 import { MAX_MEMBER_COUNT } from '@/lib/roster/members';
 import type { Roster } from '@/lib/roster/types';
+import { DEFAULT_SETUP_VALUES } from '@/lib/setup/defaultSetupValues';
 import type { SetupValues } from '@/lib/setup/types';
-import { useSetupStore } from '@/store/useSetupStore';
 import type { Scenario } from './Scenario';
 import { createSampleRoster } from '@/dev/sampleData';
 import { JAPANESE_NAMES, LONG_NAMES, SHORT_NAMES } from '@/dev/sampleNames';
@@ -55,7 +55,7 @@ function createScenario(
 ): Scenario {
   const createStoredValues = (): StoredValues => ({
     ...(roster && { roster }),
-    ...(setup && { setup: { ...useSetupStore.getInitialState(), ...setup } }),
+    ...(setup && { setup: { ...DEFAULT_SETUP_VALUES, ...setup } }),
   });
   return { name, route, createStoredValues };
 }

@@ -23,7 +23,7 @@ type ParsedLine = { entries: ListEntry[]; hasMarker: boolean };
 
 const NUMBERING =
   /(?:#|No\.? ?)?\(?\d{1,3}(?:\uFE0F?\u20E3|(?:\.-|[.):º°-])(?!\d)| [-–—] | (?=\D))|[①-⑳❶-❿🔟]/u;
-const BULLET = /\[[ xX]?\]|[-–—*+>@•·・●○◯◎■□◆◇▪▫◦‣⁃▶►→☆★✓✔✅☑☐🎾🏸🏓]\uFE0F?/u;
+const BULLET = /\[[ xX]?\]|\+(?!\d)|[-–—*>@•·・●○◯◎■□◆◇▪▫◦‣⁃▶►→☆★✓✔✅☑☐🎾🏸🏓]\uFE0F?/u;
 const LIST_MARKER = new RegExp(`^(?:(?:${NUMBERING.source}|${BULLET.source}) ?){1,3}`, 'u');
 /** The space before the next item in "1. Aiko 2. Ben" or "@Aiko @Ben". */
 const INLINE_ITEM_BOUNDARY = / (?=\d{1,3}[.)] ?\D|[@•①-⑳])/u;
@@ -32,9 +32,11 @@ const CHAT_PREFIX =
   /^(?:\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\]|[\d/.]{6,10},? \d\d?:\d\d[^-]{0,6}-) ([^:]{1,40}):(.*)$/;
 /** "Playing: " in "Playing: Aiko, Ben". */
 const LEADING_LABEL = /^([^\d:：\t,;、]{1,30}[:：])(?!\/\/)(.+)$/;
-/** A heading, a question, a time, a date, an email address or a link. */
-const NON_NAME = /[:?]$|^【.*】$|\d[:/月]\d|\S@\S+\.|:\/\//;
+/** A heading, a question, a total, a time, a date, an email address or a link. */
+const NON_NAME = /[:?]$|^【.*】$|^(?:total|合?計)(?![^ :\d])|\d[:/月]\d|@[\w-]{1,63}\.|:\/\//i;
 const LETTER = /\p{L}/u;
+/** 年 after a number is a school year, as in "1年 佐藤". */
+const ATTACHED_NUMBER = /^([\d０-９]{1,3})(?!年)(\p{L}.*)$/u;
 const ROW_NUMBER = /^\d{1,3}$/;
 
 const splitCells = createCellSplitter(CELL_SEPARATORS);
@@ -64,21 +66,36 @@ function parseCells(line: string): ParsedLine {
 function parseLine(line: string): ParsedLine {
   const [, sender, message] = CHAT_PREFIX.exec(normalizeName(line)) ?? [];
   if (sender !== undefined) {
-    const { entries, hasMarker } = parseCells(message);
-    const senderEntries = parseCells(sender).entries;
-    // A message that starts a list holds the names; after any other, such as "I'm in", the sender is one.
-    return hasMarker
-      ? { entries: [...markAsUnlikely(senderEntries), ...entries], hasMarker }
-      : { entries: [...senderEntries, ...markAsUnlikely(entries)], hasMarker };
+    const parsedMessage = parseCells(message);
+    // A message that starts a list holds the names; with any other, such as "I'm in", the sender is the name.
+    if (parsedMessage.hasMarker) return parsedMessage;
+    return {
+      entries: [...parseCells(sender).entries, ...markAsUnlikely(parsedMessage.entries)],
+      hasMarker: false,
+    };
   }
   const [, label, rest] = LEADING_LABEL.exec(line) ?? [];
   if (label === undefined) return parseCells(line);
   return { entries: [...parseCells(label).entries, ...parseCells(rest).entries], hasMarker: false };
 }
 
+/** Turns "1Aiko", "2Ben" into "1.Aiko", "2.Ben". Only a count from 1 is numbering, so "2Pac" stays a name. */
+function punctuateNumbering(lines: readonly string[]): string[] {
+  let expectedNumber = 1;
+  const punctuatedLines = lines.map((line) => {
+    const [, digits, name] = ATTACHED_NUMBER.exec(line) ?? [];
+    if (Number(digits?.normalize('NFKC')) !== expectedNumber) return line;
+    expectedNumber += 1;
+    return `${digits}.${name}`;
+  });
+  return expectedNumber > 2 ? punctuatedLines : [...lines];
+}
+
 /** Returns the entries of each line. Lines above a mostly numbered or bulleted list are its title. */
 function parseLines(lines: readonly string[]): ListEntry[][] {
-  const parsedLines = lines.map(parseLine).filter(({ entries }) => entries.length > 0);
+  const parsedLines = punctuateNumbering(lines)
+    .map(parseLine)
+    .filter(({ entries }) => entries.length > 0);
   const markerCount = parsedLines.filter(({ hasMarker }) => hasMarker).length;
   const titleLineCount =
     2 * markerCount > parsedLines.length ? parsedLines.findIndex(({ hasMarker }) => hasMarker) : 0;

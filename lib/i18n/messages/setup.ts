@@ -4,8 +4,8 @@ export const setupMessages = defineMessages({
   en: {
     countTitle: 'How many?',
     players: 'Players',
-    countHint: 'Give everyone a number. The schedule shows these in place of names.',
-    tooFewPlayers: 'At least %{min} needed. Tick %{count} more.',
+    countHint: 'Give everyone a number to find on the schedule.',
+    tooFewPlayers: 'At least %{min} needed. %{count} to go.',
     tooManyPlayers: 'At most %{max} can play. Untick %{count}.',
     fitsCourts: { one: 'Fits %{count} court', other: 'Fits %{count} courts' },
     fitsEitherCourts: 'Fits %{first} or %{second} courts',
@@ -42,7 +42,7 @@ export const setupMessages = defineMessages({
   ja: {
     countTitle: '何人ですか？',
     players: '人数',
-    countHint: '1人ずつ番号を決めてください。対戦表には番号が表示されます。',
+    countHint: '対戦表で使う番号を、1人ずつ決めてください。',
     tooFewPlayers: '%{min}人以上必要です（あと%{count}人）',
     tooManyPlayers: '最大%{max}人です（%{count}人超過）',
     fitsCourts: '%{count}面でプレーできます',
@@ -80,8 +80,8 @@ export const setupMessages = defineMessages({
   es: {
     countTitle: '¿Cuántos sois?',
     players: 'Jugadores',
-    countHint: 'Da un número a cada uno. El cuadro los muestra en lugar de los nombres.',
-    tooFewPlayers: 'Mínimo %{min}. Marca %{count} más.',
+    countHint: 'Da a cada uno el número que tendrá en el cuadro.',
+    tooFewPlayers: { one: 'Mínimo %{min}. Falta %{count}.', other: 'Mínimo %{min}. Faltan %{count}.' },
     tooManyPlayers: 'Máximo %{max}. Desmarca %{count}.',
     fitsCourts: { one: 'Para %{count} pista', other: 'Para %{count} pistas' },
     fitsEitherCourts: 'Para %{first} o %{second} pistas',
