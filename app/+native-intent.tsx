@@ -1,9 +1,6 @@
 import { SCHEDULE_URL } from '@/lib/surfaces/links';
-import { openSchedule } from '@/lib/surfaces/openSchedule';
 
-/** Keeps a tap on a widget or the Live Activity from stacking a second Schedule in a running app. */
+/** In a running app, leaves the Schedule link to useScheduleLinks: the router would stack a second Schedule. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  if (initial || path !== SCHEDULE_URL) return path;
-  openSchedule();
-  return null;
+  return !initial && path === SCHEDULE_URL ? null : path;
 }

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
+import { useScheduleLinks } from './useScheduleLinks';
 import { useServices } from '@/lib/services/ServicesContext';
-import { openSchedule } from '@/lib/surfaces/openSchedule';
 import { startSurfaceSync } from '@/store/surfaceSync';
 
-/** Keeps the alerts, the lock screen and the widget up to date, and opens Schedule from a notification. */
+/** Keeps the alerts, the lock screen and the widget up to date, and opens Schedule when one is pressed. */
 export function SurfaceSync(): null {
   const services = useServices();
   useEffect(() => startSurfaceSync(services), [services]);
-  useEffect(() => services.notifier.addPressListener(openSchedule), [services]);
+  useScheduleLinks();
   return null;
 }
