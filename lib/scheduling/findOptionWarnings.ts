@@ -1,4 +1,5 @@
 import { countCombinations, listIndexes, sumBy } from './arrays';
+import { findOptionConflicts } from './findOptionConflicts';
 import { createHistory } from './history';
 import { createRandom } from './random';
 import { createOpenRounds } from './rounds';
@@ -14,11 +15,12 @@ export type WarningQuery = PairingOptions & { playerCount: number; courtCount: n
 
 /**
  * Returns the rules that the fixed pairs make unattainable. It drafts the rests as the search does and
- * counts the distinct matches, which is fast enough to run on every edit.
+ * counts the distinct matches, which is fast enough to run on every edit. Options that have a conflict
+ * get no warnings.
  */
 export function findOptionWarnings(query: WarningQuery): OptionWarning[] {
   const { playerCount, courtCount, roundCount, fixedPairs = [] } = query;
-  if (fixedPairs.length === 0) return [];
+  if (fixedPairs.length === 0 || findOptionConflicts({ ...query, start1234: false }).length > 0) return [];
   const { restRounds, playingPairCounts } = draftRests(query);
   const pairCount = new Set(fixedPairs.flat()).size / 2;
 
@@ -30,13 +32,8 @@ export function findOptionWarnings(query: WarningQuery): OptionWarning[] {
   const usualConsecutiveCount =
     Math.max(0, playerCount - 2 * PLAYERS_PER_COURT * courtCount) * (roundCount - 1);
   const consecutiveCount = sumBy(restRounds, (rests) => countRounds(rests & (rests << 1)));
-  // The two groups of a split size regroup, by a consecutive rest, when one of them has no new match left.
   const mustRegroup =
-    isSplitSize(playerCount, courtCount) &&
-    playingPairCounts.slice(0, 2).some((groupPairCount, groupIndex) => {
-      const groupRounds = playingPairCounts.filter((_, roundIndex) => roundIndex % 2 === groupIndex);
-      return !hasEnoughMatches(groupRounds, courtCount, playerCount / 2, groupPairCount);
-    });
+    isSplitSize(playerCount, courtCount) && !canKeepGroups(query, playingPairCounts.slice(0, 2));
 
   const warnings: OptionWarning[] = [];
   if (hasUnevenGames) warnings.push({ kind: 'unevenGames' });
@@ -59,6 +56,19 @@ function draftRests(query: WarningQuery): { restRounds: RoundSet[]; playingPairC
     return playing.filter((player) => lineup.fixedPartners[player] !== undefined).length / 2;
   });
   return { restRounds: history.restRounds, playingPairCounts };
+}
+
+/** False when one of the two groups of a split size runs out of matches, whichever of them plays first. */
+function canKeepGroups(
+  { playerCount, courtCount, roundCount }: WarningQuery,
+  groupPairCounts: number[],
+): boolean {
+  return [groupPairCounts, [...groupPairCounts].reverse()].some((pairCounts) =>
+    pairCounts.every((pairCount, groupIndex) => {
+      const groupRounds = new Array<number>(Math.ceil((roundCount - groupIndex) / 2)).fill(pairCount);
+      return hasEnoughMatches(groupRounds, courtCount, playerCount / 2, pairCount);
+    }),
+  );
 }
 
 /** False when the rounds need more matches of one kind than exist: with two, one or no fixed pairs. */

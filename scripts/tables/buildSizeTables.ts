@@ -8,14 +8,25 @@ import { scoreQuality, scoreTable } from './scoreTable';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { findPerfectRoundCount } from '@/lib/scheduling/isPerfectRoundRobin';
 import { createRandom, pickInteger, shuffleItems, type Random } from '@/lib/scheduling/random';
-import { getPhoneSettings } from '@/lib/scheduling/search/settings';
 import { MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
 import { encodeTable, type TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
 
-// These give about 6,000 and 30,000 attempts per round.
-const ONE_COURT_SWEEP_COUNT = 180;
-const MULTIPLE_COURT_SWEEP_COUNT = 750;
+const SHARED_SETTINGS = { lookaheadSize: 0, startTemperature: 2 };
+const ONE_COURT_EFFORT = {
+  runCount: 4,
+  maxRunCount: 4,
+  sweepCount: 180,
+  swapsPerSweep: 4,
+  tradesPerSweep: 4,
+};
+const MULTIPLE_COURT_EFFORT = {
+  runCount: 1,
+  maxRunCount: 1,
+  sweepCount: 750,
+  swapsPerSweep: 34,
+  tradesPerSweep: 6,
+};
 const RUNS_PER_TABLE_AND_PASS = 8;
 const WHIST_CANDIDATES_PER_PASS = 200;
 
@@ -83,15 +94,9 @@ function continueSchedule(
   const rounds = request.rounds.map((round, index) =>
     index < fixedRounds.length ? { kind: 'fixed' as const, ...fixedRounds[index] } : round,
   );
-  const phoneSettings = getPhoneSettings(request);
-  const settings = {
-    ...phoneSettings,
-    blockSize: pickInteger(random, 2, roundCount - fixedRounds.length + 3),
-    lookaheadSize: 0,
-    maxRunCount: phoneSettings.runCount,
-    sweepCount: size.courtCount === 1 ? ONE_COURT_SWEEP_COUNT : MULTIPLE_COURT_SWEEP_COUNT,
-  };
-  return runSearch({ ...request, rounds }, settings);
+  const effort = size.courtCount === 1 ? ONE_COURT_EFFORT : MULTIPLE_COURT_EFFORT;
+  const blockSize = pickInteger(random, 2, roundCount - fixedRounds.length + 3);
+  return runSearch({ ...request, rounds }, { ...SHARED_SETTINGS, ...effort, blockSize });
 }
 
 /** Returns MAX_ROUND_COUNT rounds of copies of design, each with its rounds and players in a random order. */

@@ -22,9 +22,11 @@ const RULES: Record<string, Rule> = {
 
   noAvoidableConsecutiveRest: (rounds, { playerCount, courtCount, mixGroups }) => {
     const isSplit = isSplitSize(playerCount, courtCount);
-    if (isSplit && mixGroups) return true;
     const forcedCount = Math.max(0, playerCount - 2 * PLAYERS_PER_COURT * courtCount);
-    return listConsecutiveResters(rounds).every((players, roundIndex) => {
+    return listConsecutiveResters(rounds).every((players, roundIndex, playersByRound) => {
+      // Mixing the groups allows two rests in a row, but not three.
+      if (isSplit && mixGroups)
+        return players.every((player) => !playersByRound[roundIndex - 1].includes(player));
       const isRegrouping = isSplit && courtCount === 1 && roundIndex % ROUNDS_PER_GROUPING === 0;
       return players.length <= (isRegrouping ? 1 : forcedCount);
     });

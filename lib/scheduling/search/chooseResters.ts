@@ -1,4 +1,5 @@
 import { findMinBy, listIndexes, sumBy } from '@/lib/scheduling/arrays';
+import { shuffleItems, type Random } from '@/lib/scheduling/random';
 import type { Team } from '@/lib/scheduling/types';
 
 export type RestCandidate = {
@@ -10,6 +11,8 @@ export type RestCandidate = {
 
 /** A single player, or a fixed pair, which plays and rests as one. */
 type Unit = RestCandidate[];
+
+type Units = { pairs: Unit[]; singles: Unit[] };
 
 export type RestChoice = {
   /** The pairs come first, so that each fills one team. */
@@ -44,28 +47,20 @@ function listPlayers(units: readonly Unit[]): number[] {
   return units.flat().map(({ player }) => player);
 }
 
-/** Chooses restingCount of the candidates to rest. The order of candidates breaks ties. */
+/** Chooses restingCount of the candidates to rest. The order of candidates breaks ties between players. */
 export function chooseResters(
   candidates: readonly RestCandidate[],
   restingCount: number,
   fixedPairs: readonly Team[],
+  random: Random,
 ): RestChoice {
-  const { pairs, singles } = groupIntoUnits(candidates, restingCount, fixedPairs);
-  const listRestingUnits = (pairCount: number): Unit[] => [
+  const units = groupIntoUnits(candidates, restingCount, fixedPairs);
+  const { pairs, singles } = units;
+  const choices = listRestingPairCounts(units, restingCount, random).map((pairCount) => [
     ...pairs.slice(0, pairCount),
     ...singles.slice(0, restingCount - 2 * pairCount),
-  ];
-  /** Keeps pairs and singles at the same pace, so that the pairs do not all rest in the same rounds. */
-  const measureImbalance = (pairCount: number): number =>
-    Math.abs(
-      getMeanRestCount(pairs, 2 * pairCount) - getMeanRestCount(singles, restingCount - 2 * pairCount),
-    );
-  const pairCounts = listIndexes(pairs.length + 1)
-    .filter((pairCount) => 2 * pairCount <= restingCount && restingCount - 2 * pairCount <= singles.length)
-    .sort((a, b) => measureImbalance(a) - measureImbalance(b) || b - a);
-  const restingUnits = listRestingUnits(
-    findMinBy(pairCounts, (pairCount) => sumBy(listRestingUnits(pairCount).flat(), rankForEqualPlay)),
-  );
+  ]);
+  const restingUnits = findMinBy(choices, (choice) => sumBy(choice.flat(), rankForEqualPlay));
   return {
     playing: listPlayers([...pairs, ...singles].filter((unit) => !restingUnits.includes(unit))),
     resting: listPlayers(restingUnits),
@@ -73,12 +68,26 @@ export function chooseResters(
   };
 }
 
+/** Returns the numbers of pairs that can rest, in the order that breaks ties between them. */
+function listRestingPairCounts({ pairs, singles }: Units, restingCount: number, random: Random): number[] {
+  const pairCounts = listIndexes(pairs.length + 1).filter(
+    (pairCount) => 2 * pairCount <= restingCount && restingCount - 2 * pairCount <= singles.length,
+  );
+  if (restingCount === 2) return shuffleItems(random, pairCounts);
+  // Where several pairs can rest at once, they keep pace with the singles, so that they do not all play at once.
+  const measureImbalance = (pairCount: number): number =>
+    Math.abs(
+      getMeanRestCount(pairs, 2 * pairCount) - getMeanRestCount(singles, restingCount - 2 * pairCount),
+    );
+  return pairCounts.sort((a, b) => measureImbalance(a) - measureImbalance(b) || b - a);
+}
+
 /** Returns the pairs and the singles among candidates, each in the order in which they are due to rest. */
 function groupIntoUnits(
   candidates: readonly RestCandidate[],
   restingCount: number,
   fixedPairs: readonly Team[],
-): { pairs: Unit[]; singles: Unit[] } {
+): Units {
   const pairs: Unit[] = [];
   const singles: Unit[] = [];
   for (const candidate of candidates) {

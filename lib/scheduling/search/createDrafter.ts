@@ -45,6 +45,7 @@ export function createDrafter(request: ScheduleRequest, history: History, random
       candidates,
       availablePlayers.length - firstRestSlot,
       fixedPairs,
+      random,
     );
 
     const fixedPartners: Lineup['fixedPartners'] = restRounds.map(() => undefined);

@@ -1,22 +1,14 @@
-import { annealBlock } from './annealBlock';
-import { createCostModel, measureMatches, measureRests } from './costModel';
-import { FINAL_COST_WEIGHT, PENALTIES } from './costs';
+import { createCostModel } from './costModel';
 import { createDrafter } from './createDrafter';
-import { toggleLineup, type Lineup } from './lineup';
+import { toggleLineup } from './lineup';
+import { searchBlock, type IndexedRound } from './searchBlock';
 import { getPhoneSettings } from './settings';
 import { createHistory, toggleRound } from '@/lib/scheduling/history';
 import type { Random } from '@/lib/scheduling/random';
 import { toPlannedRound } from '@/lib/scheduling/rounds';
-import type { OpenRound, PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
+import type { PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
 
-/** The lowest cost of a broken rule: the mildest rule at the lowest round weight. */
-const MIN_RULE_PENALTY = PENALTIES.consecutiveRest * FINAL_COST_WEIGHT;
-
-type IndexedRound = { round: OpenRound; roundIndex: number };
-
-type Run = { block: Lineup[]; cost: number; breaksRule: boolean };
-
-/** Fills the open rounds of request, block by block. Often yields the share of the blocks that are done. */
+/** Fills the open rounds of request, block by block. After each sweep, yields the share that is filled. */
 export function* searchSchedule(
   request: ScheduleRequest,
   random: Random,
@@ -34,50 +26,29 @@ export function* searchSchedule(
     }
   });
   const model = createCostModel(request, history);
-  const draftLineup = createDrafter(request, history, random);
+  const context = { model, draftLineup: createDrafter(request, history, random), settings, random };
 
-  /** Drafts and anneals rounds, and leaves history as it was. */
-  function* runBlock(rounds: readonly IndexedRound[], progress: number): Generator<number, Run> {
-    let matchCost = 0;
-    let restCost = 0;
-    const block = rounds.map(({ round, roundIndex }) => {
-      const lineup = draftLineup(round, roundIndex);
-      matchCost += measureMatches(model, lineup);
-      restCost += measureRests(model, lineup);
-      toggleLineup(history, lineup);
-      return lineup;
-    });
-    const sweeps = annealBlock(block, model, settings, random);
+  let filledCount = 0;
+  let allowsExtraRuns = true;
+  while (filledCount < openRounds.length) {
+    const blockSize = getNextBlockSize(openRounds.length - filledCount, settings.blockSize);
+    const rounds = openRounds.slice(filledCount, filledCount + blockSize + settings.lookaheadSize);
+    const sweeps = searchBlock(rounds, context, allowsExtraRuns);
     let sweep = sweeps.next();
-    for (; !sweep.done; sweep = sweeps.next()) yield progress;
-    for (const lineup of block) toggleLineup(history, lineup);
-    const cost = matchCost + restCost + sweep.value;
-    // The consecutive rests of a draft are unavoidable, so they break no rule.
-    return { block, cost, breaksRule: cost - restCost >= MIN_RULE_PENALTY };
-  }
+    for (; !sweep.done; sweep = sweeps.next()) yield filledCount / openRounds.length;
 
-  let isRelaxing = false;
-  for (let start = 0; start < openRounds.length;) {
-    // The blocks are as equal as possible, with the larger ones last.
-    const remainingCount = openRounds.length - start;
-    const blockSize = Math.floor(remainingCount / Math.ceil(remainingCount / settings.blockSize));
-    const rounds = openRounds.slice(start, start + blockSize + settings.lookaheadSize);
-    const progress = start / openRounds.length;
-
-    let best = yield* runBlock(rounds, progress);
-    for (let runIndex = 1; runIndex < settings.maxRunCount; runIndex++) {
-      // When the previous block had to break a rule too, the rule is most likely unattainable.
-      if (runIndex >= settings.runCount && (!best.breaksRule || isRelaxing)) break;
-      const run = yield* runBlock(rounds, progress);
-      if (run.cost < best.cost) best = run;
-    }
-    isRelaxing = best.breaksRule;
-
-    best.block.slice(0, blockSize).forEach((lineup, index) => {
+    sweep.value.block.slice(0, blockSize).forEach((lineup, index) => {
       toggleLineup(history, lineup);
       plannedRounds[lineup.roundIndex] = toPlannedRound(lineup.players, rounds[index].round.courtCount);
     });
-    start += blockSize;
+    filledCount += blockSize;
+    // A rule that this block had to break is most likely unattainable in the next one too.
+    allowsExtraRuns = !sweep.value.breaksRule;
   }
   return plannedRounds;
+}
+
+/** Returns the size that splits remainingCount rounds into blocks as equal as possible, the larger ones last. */
+function getNextBlockSize(remainingCount: number, maxBlockSize: number): number {
+  return Math.floor(remainingCount / Math.ceil(remainingCount / maxBlockSize));
 }

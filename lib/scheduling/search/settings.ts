@@ -35,8 +35,8 @@ const MULTIPLE_COURT_SETTINGS: SearchSettings = {
   runCount: 1,
   maxRunCount: 1,
   sweepCount: 50,
-  swapsPerSweep: 34,
-  tradesPerSweep: 6,
+  swapsPerSweep: 30,
+  tradesPerSweep: 10,
   startTemperature: 2,
 };
 
@@ -45,8 +45,6 @@ const FIXED_PAIR_SETTINGS: SearchSettings = {
   ...MULTIPLE_COURT_SETTINGS,
   lookaheadSize: 1,
   sweepCount: 33,
-  swapsPerSweep: 30,
-  tradesPerSweep: 10,
   startTemperature: 12,
 };
 
