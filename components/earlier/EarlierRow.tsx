@@ -5,7 +5,6 @@ import type { ScheduleSelection } from './ScheduleActionsSheet';
 import { useScheduleLabels } from './useScheduleLabels';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -74,7 +73,18 @@ export function EarlierRow({ id, onOpenActions }: EarlierRowProps): ReactElement
     );
   }
   return (
-    <Row title={t('home.unreadableTitle')} description={t('home.unreadableHint')} color="warning">
+    <View style={styles.row}>
+      <View accessible style={styles.content}>
+        <View style={styles.iconTile}>
+          <Icon name="warning-outline" color="warning" />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{t('home.unreadableTitle')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('home.unreadableHint')}
+          </Text>
+        </View>
+      </View>
       <IconButton
         icon="trash-outline"
         label={t('home.deleteUnreadable')}
@@ -82,15 +92,14 @@ export function EarlierRow({ id, onOpenActions }: EarlierRowProps): ReactElement
         onPress={() => onOpenActions({ id })}
         style={styles.trailingButton}
       />
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,5 +1,6 @@
 import { createSampleSchedule } from '@/dev/sampleData';
 import { getScheduleValues, writeStoredValues } from '@/dev/storedValues';
+import { MAX_MEMBER_COUNT } from '@/lib/roster/members';
 import { MAX_NAME_LENGTH } from '@/lib/roster/names';
 import type { Member } from '@/lib/roster/types';
 import { MAX_PLAYER_COUNT, MAX_ROUND_COUNT, MAX_TOTAL_PLAYER_COUNT } from '@/lib/scheduling/sizes';
@@ -10,7 +11,6 @@ import { MAX_EARLIER_SCHEDULE_COUNT } from '@/store/useScheduleStore';
 import { MemoryStorage } from '@/test/fakes/MemoryStorage';
 
 const ANDROID_DATABASE_LIMIT_BYTES = 6 * 1024 * 1024;
-const MAX_MEMBER_COUNT = 500;
 
 /** Every field is set, ids have 12 characters, and each character of a name takes 3 bytes. */
 const members: Member[] = Array.from({ length: MAX_MEMBER_COUNT }, (_, index) => ({
@@ -41,7 +41,7 @@ async function createLargestSchedule(): Promise<Schedule> {
     players[2 * index].key,
     players[2 * index + 1].key,
   ]);
-  return listMatches(schedule).reduce(
+  return listMatches(schedule).reduce<Schedule>(
     (result, match) => setScore(result, match, { teamA: MAX_SCORE, teamB: MAX_SCORE }),
     { ...schedule, players, fixedPairs: pairs.slice(0, 10), separatedPairs: pairs.slice(10) },
   );

@@ -1,0 +1,69 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { catalog } from '@/lib/i18n/catalog';
+import type { Message, Messages } from '@/lib/i18n/defineMessages';
+import { LANGUAGES } from '@/lib/i18n/languages';
+
+const SOURCE_DIRECTORIES = ['app', 'components', 'lib', 'store'];
+const MESSAGES_DIRECTORY = path.join('lib', 'i18n', 'messages');
+
+const entries = Object.entries<Messages<never>>(catalog).flatMap(([area, messages]) =>
+  Object.keys(messages.en).map((name) => ({
+    key: `${area}.${name}`,
+    translations: LANGUAGES.map((language) => (messages[language] as Record<string, Message>)[name]),
+  })),
+);
+
+function listForms(message: Message): string[] {
+  return typeof message === 'string' ? [message] : Object.values(message);
+}
+
+/** Plural forms take count even when they spell the number out. */
+function listPlaceholders(message: Message): string[] {
+  const text = typeof message === 'string' ? message : `%{count} ${message.one} ${message.other}`;
+  return [...new Set(text.match(/%\{\w+\}/g))].sort();
+}
+
+function readProductSource(): string {
+  return SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' }).map((name) => path.join(directory, name)),
+  )
+    .filter((filePath) => /\.tsx?$/.test(filePath) && !filePath.startsWith(MESSAGES_DIRECTORY))
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join('\n');
+}
+
+/**
+ * A key is used as a string literal, or through a template such as `area.${kind}Label` whose kind occurs as a
+ * string literal or a property name.
+ */
+function listUnusedKeys(keys: string[], source: string): string[] {
+  const literals = new Set(source.match(/(?<=['"])[\w.]+(?=['"])|(?<=^ +)\w+(?=:)/gm));
+  const templates = Array.from(
+    source.matchAll(/`(\w+)\.(\w*)\$\{[^}]+\}(\w*)`/g),
+    ([, area, prefix, suffix]) => new RegExp(`^${area}\\.${prefix}(\\w+)${suffix}$`),
+  );
+  return keys.filter(
+    (key) => !literals.has(key) && !templates.some((template) => literals.has(template.exec(key)?.[1] ?? '')),
+  );
+}
+
+test('every message has the same placeholders in every language', () => {
+  const mismatches = entries.filter(
+    ({ translations }) => new Set(translations.map((message) => listPlaceholders(message).join())).size > 1,
+  );
+  expect(mismatches).toEqual([]);
+});
+
+test('no translation is empty or has a malformed placeholder', () => {
+  const invalidForms = entries
+    .flatMap(({ translations }) => translations.flatMap(listForms))
+    .filter((form) => form === '' || /[{}]/.test(form.replace(/%\{\w+\}/g, '')));
+  expect(invalidForms).toEqual([]);
+});
+
+test('every message key is used', () => {
+  const keys = entries.map(({ key }) => key);
+  expect(listUnusedKeys(keys, readProductSource())).toEqual([]);
+});
