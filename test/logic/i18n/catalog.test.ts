@@ -19,10 +19,24 @@ function listForms(message: Message): string[] {
   return typeof message === 'string' ? [message] : Object.values(message);
 }
 
-/** Plural forms take count even when they spell the number out. */
 function listPlaceholders(message: Message): string[] {
-  const text = typeof message === 'string' ? message : `%{count} ${message.one} ${message.other}`;
-  return [...new Set(text.match(/%\{\w+\}/g))].sort();
+  return [
+    ...new Set(
+      listForms(message)
+        .join()
+        .match(/%\{\w+\}/g),
+    ),
+  ].sort();
+}
+
+/** English plural forms that do not show count still receive it, so another language is free to show it. */
+function hasSamePlaceholders([english, ...others]: Message[]): boolean {
+  const expected = listPlaceholders(english);
+  const isCountOptional = typeof english !== 'string' && !expected.includes('%{count}');
+  return others.every((message) => {
+    const actual = listPlaceholders(message).filter((name) => !(isCountOptional && name === '%{count}'));
+    return actual.join() === expected.join();
+  });
 }
 
 function readProductSource(): string {
@@ -50,9 +64,7 @@ function listUnusedKeys(keys: string[], source: string): string[] {
 }
 
 test('every message has the same placeholders in every language', () => {
-  const mismatches = entries.filter(
-    ({ translations }) => new Set(translations.map((message) => listPlaceholders(message).join())).size > 1,
-  );
+  const mismatches = entries.filter(({ translations }) => !hasSamePlaceholders(translations));
   expect(mismatches).toEqual([]);
 });
 
