@@ -30,6 +30,7 @@ const androidWidgetOptions: WithAndroidWidgetsParams = {
       minHeight: '130dp',
       targetCellWidth: 4,
       targetCellHeight: 2,
+      previewImage: './widgets/android/preview.png',
       resizeMode: 'horizontal|vertical',
     },
   ],

@@ -1,10 +1,10 @@
 import { getSessionContent } from './getSessionContent';
+import { getSurfaceStatus } from './getSurfaceStatus';
 import type { LockScreenContent, SurfaceInput } from './types';
-import { getSessionStatus } from '@/lib/session/getSessionStatus';
 
 /** Returns null when no match is running. */
 export function getLockScreenContent(input: SurfaceInput): LockScreenContent | null {
-  const status = input.schedule && getSessionStatus(input.schedule);
+  const status = input.schedule && getSurfaceStatus(input.schedule);
   if (!status?.courts.some((court) => court.state === 'playing')) return null;
   return { ...getSessionContent(status, input), channelName: input.translator.t('surfaces.clockChannel') };
 }

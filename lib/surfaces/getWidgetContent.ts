@@ -1,7 +1,7 @@
 import { getSessionContent } from './getSessionContent';
+import { getSurfaceStatus } from './getSurfaceStatus';
 import { HOME_URL, SCHEDULE_URL } from './links';
 import type { SurfaceInput, WidgetContent } from './types';
-import { getSessionStatus } from '@/lib/session/getSessionStatus';
 
 export function getWidgetContent(input: SurfaceInput): WidgetContent {
   const { t } = input.translator;
@@ -10,7 +10,7 @@ export function getWidgetContent(input: SurfaceInput): WidgetContent {
     const message = t('surfaces.emptyMessage');
     return { kind: 'message', url: HOME_URL, appName, title: t('surfaces.emptyTitle'), message };
   }
-  const status = getSessionStatus(input.schedule);
+  const status = getSurfaceStatus(input.schedule);
   if (status.isFinished) {
     const message = t('surfaces.finishedMessage', { count: status.matchCount });
     return { kind: 'message', url: SCHEDULE_URL, appName, title: t('surfaces.finishedTitle'), message };

@@ -186,6 +186,12 @@ describe('compiled layouts', () => {
     expect(texts.filter((text) => typeof text === 'number')).toEqual([START_TIME + 5000, START_TIME]);
   });
 
+  test('a single court has a timer in the widget and on the lock screen', () => {
+    const props = { content: getWidgetContent(createSurfaceInput([[START_TIME]])), theme };
+    expect(listTexts(evaluateLayout(IosSessionWidget, props))).toContain(START_TIME);
+    expect(listTexts(evaluateLayout(MatchActivity, props).banner)).toContain(START_TIME);
+  });
+
   test('the compact Dynamic Island follows the longest-running match', () => {
     const { compactLeading, compactTrailing } = evaluateLayout(MatchActivity, { content, theme });
     expect(listTexts([compactLeading, compactTrailing])).toEqual(['Court 3', START_TIME]);

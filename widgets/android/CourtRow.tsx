@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 import { widgetColors, WidgetText } from './WidgetText';
+import { estimateTextWidth } from '@/lib/layout/estimateTextWidth';
 import type { CourtContent } from '@/lib/surfaces/types';
 import { radii, spacing } from '@/lib/theme/tokens';
 
 const MIN_NAME_SIZE = 12;
-const MAX_NAME_SIZE = 20;
+const MAX_NAME_SIZE = 36;
 /** The height of two lines of names, with their padding, as a multiple of the font size. */
-const NAMES_HEIGHT_RATIO = 2.7;
+const NAMES_HEIGHT_RATIO = 2.9;
 const MIN_WIDTH_FOR_NAMES = 250;
+/** The most that the court title, the state and the gaps take from a row. */
+const LABELS_WIDTH = 190;
 
 /** width and height are in dp. */
 type CourtRowProps = { court: CourtContent; width: number; height: number };
@@ -16,7 +19,9 @@ type CourtRowProps = { court: CourtContent; width: number; height: number };
 export function CourtRow({ court, width, height }: CourtRowProps): ReactElement {
   const isPlaying = court.state === 'playing';
   const isDone = court.state === 'done';
-  const nameSize = Math.min(MAX_NAME_SIZE, Math.floor(height / NAMES_HEIGHT_RATIO));
+  const teamWidthEm = Math.max(estimateTextWidth(court.teamA), estimateTextWidth(court.teamB));
+  const sizeForWidth = Math.max(MIN_NAME_SIZE, (width - LABELS_WIDTH) / teamWidthEm);
+  const nameSize = Math.floor(Math.min(MAX_NAME_SIZE, height / NAMES_HEIGHT_RATIO, sizeForWidth));
   const hasRoomForNames = nameSize >= MIN_NAME_SIZE && width >= MIN_WIDTH_FOR_NAMES;
   const labelSize = height < 20 ? 12 : 14;
   return (

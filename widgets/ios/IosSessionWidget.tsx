@@ -3,6 +3,7 @@ import {
   accessibilityElement,
   background,
   containerBackground,
+  fixedSize,
   font,
   foregroundStyle,
   frame,
@@ -53,9 +54,9 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
     );
   }
 
-  function renderState(court: CourtContent, size: number): ReactElement {
+  function renderState(court: CourtContent, size: number, alignment: 'leading' | 'trailing'): ReactElement {
     if (court.state !== 'playing')
-      return renderText(court.stateText, Math.min(size, 22), colors.textSecondary);
+      return renderText(court.stateText, isSmall ? 15 : 22, colors.textSecondary);
     return (
       <Text
         date={new Date(court.startedAt)}
@@ -64,7 +65,7 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
           font({ family: fonts.bold, size }),
           monospacedDigit(),
           foregroundStyle(isSmall ? colors.accent : colors.text),
-          multilineTextAlignment(isSmall ? 'trailing' : 'leading'),
+          multilineTextAlignment(alignment),
           lineLimit(1),
           minimumScaleFactor(0.6),
         ]}
@@ -77,7 +78,7 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
       <HStack key={court.courtIndex} modifiers={[accessibilityElement('combine')]}>
         {renderText(court.title, 15, colors.text)}
         <Spacer minLength={0} />
-        {renderState(court, timerSize)}
+        {renderState(court, timerSize, 'trailing')}
       </HStack>
     );
   }
@@ -92,17 +93,40 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
         modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' }), accessibilityElement('combine')]}
       >
         {renderText(court.title.toUpperCase(), 11, colors.textSecondary)}
-        <HStack modifiers={[frame({ height: 30 })]}>{renderState(court, 28)}</HStack>
+        <HStack modifiers={[frame({ height: 30 })]}>{renderState(court, 28, 'leading')}</HStack>
         {renderText(court.teamA, 14, isDone ? colors.textSecondary : colors.accent)}
         {renderText(court.teamB, 14, isDone ? colors.textSecondary : colors.secondaryAccent)}
       </VStack>
     );
   }
 
+  function renderOnlyCourt(court: CourtContent): ReactElement {
+    return (
+      <HStack modifiers={[accessibilityElement('combine')]}>
+        <VStack alignment="leading" spacing={0}>
+          {renderText(court.title.toUpperCase(), 11, colors.textSecondary)}
+          {renderText(court.teamA, 24, colors.accent)}
+          {renderText(court.teamB, 24, colors.secondaryAccent)}
+        </VStack>
+        <Spacer minLength={0} />
+        {renderState(court, 54, 'trailing')}
+      </HStack>
+    );
+  }
+
+  function renderCourts(courts: CourtContent[]): ReactElement | ReactElement[] {
+    if (isSmall) return courts.map((court) => renderCourtRow(court, [36, 24, 18][courts.length - 1]));
+    if (courts.length === 1) return renderOnlyCourt(courts[0]);
+    return (
+      <HStack spacing={10} alignment="top">
+        {courts.map(renderCourtColumn)}
+      </HStack>
+    );
+  }
+
   function renderSession(session: SessionContent): ReactElement {
     const footerTitle = renderText(session.footerTitle.toUpperCase(), 11, colors.textSecondary);
     const footerText = renderText(session.footerText, 14, colors.text);
-    const rowTimerSize = [36, 24, 18][session.courts.length - 1];
     return (
       <VStack alignment="leading" spacing={0}>
         <HStack spacing={5} alignment="firstTextBaseline">
@@ -112,13 +136,7 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
           {!isSmall && renderText(session.progressText, 14, colors.textSecondary)}
         </HStack>
         <Spacer minLength={0} />
-        {isSmall ? (
-          session.courts.map((court) => renderCourtRow(court, rowTimerSize))
-        ) : (
-          <HStack spacing={10} alignment="top">
-            {session.courts.map(renderCourtColumn)}
-          </HStack>
-        )}
+        {renderCourts(session.courts)}
         <Spacer minLength={0} />
         {isSmall ? (
           <VStack alignment="leading" spacing={0}>
@@ -127,7 +145,7 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
           </VStack>
         ) : (
           <HStack spacing={6} alignment="firstTextBaseline">
-            {footerTitle}
+            <HStack modifiers={[fixedSize()]}>{footerTitle}</HStack>
             {footerText}
           </HStack>
         )}
@@ -145,7 +163,7 @@ export function IosSessionWidget(props: IosSessionWidgetProps, environment: Widg
         <Spacer minLength={0} />
         <Text
           modifiers={[
-            font({ family: fonts.title, size: isSmall ? 24 : 32, weight: 'heavy' }),
+            font({ family: fonts.title, size: isSmall ? 22 : 32, weight: 'heavy' }),
             foregroundStyle(colors.text),
             lineLimit(2),
             minimumScaleFactor(0.6),

@@ -2,6 +2,7 @@ import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   accessibilityElement,
   activityBackgroundTint,
+  fixedSize,
   font,
   foregroundStyle,
   frame,
@@ -90,13 +91,30 @@ export function MatchActivity(props: MatchActivityProps): LiveActivityLayout {
     );
   }
 
+  function renderOnlyCourt(court: typeof longestRunningCourt): ReactElement {
+    return (
+      <HStack modifiers={[accessibilityElement('combine')]}>
+        <VStack alignment="leading" spacing={0}>
+          {renderText(court.title.toUpperCase(), 12, colors.textSecondary)}
+          {renderText(court.teamA, 26, colors.accent)}
+          {renderText(court.teamB, 26, colors.secondaryAccent)}
+        </VStack>
+        <Spacer minLength={0} />
+        {renderTimer(court.startedAt, 60, colors.text, 'trailing')}
+      </HStack>
+    );
+  }
+
   const title = renderText(content.title.toUpperCase(), 20, colors.text, fonts.title);
   const progress = renderText(content.progressText, 15, colors.textSecondary);
-  const courts = (
-    <HStack spacing={12} alignment="top">
-      {content.courts.map(renderCourt)}
-    </HStack>
-  );
+  const courts =
+    content.courts.length === 1 ? (
+      renderOnlyCourt(longestRunningCourt)
+    ) : (
+      <HStack spacing={12} alignment="top">
+        {content.courts.map(renderCourt)}
+      </HStack>
+    );
 
   return {
     banner: (
@@ -113,7 +131,9 @@ export function MatchActivity(props: MatchActivityProps): LiveActivityLayout {
         </HStack>
         {courts}
         <HStack spacing={6} alignment="firstTextBaseline">
-          {renderText(content.footerTitle.toUpperCase(), 11, colors.textSecondary)}
+          <HStack modifiers={[fixedSize()]}>
+            {renderText(content.footerTitle.toUpperCase(), 11, colors.textSecondary)}
+          </HStack>
           {renderText(content.footerText, 14, colors.text)}
         </HStack>
       </VStack>

@@ -78,6 +78,13 @@ describe('getWidgetContent', () => {
     });
   });
 
+  test('shortens long names and keeps them distinct', () => {
+    const input = createSurfaceInput([['waiting']]);
+    input.schedule.players[0].label = 'Anna Schneider';
+    input.schedule.players[1].label = 'Anna Whitfield';
+    expect(getWidgetContent(input)).toMatchObject({ courts: [{ teamA: 'Anna S.·Anna W.' }] });
+  });
+
   test('does not depend on levels', () => {
     const input = createSurfaceInput([[START_TIME], ['waiting']]);
     const players = input.schedule.players.map((player) => ({ ...player, level: 4 }));
