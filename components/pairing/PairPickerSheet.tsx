@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +15,9 @@ import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
 import { addPair } from '@/store/useSetupStore';
 
+const NUMBER_COLUMN_COUNT = 4;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 type PairPickerSheetProps = { listName: PairListName; draft: ScheduleDraft; onClose: () => void };
 
 export function PairPickerSheet({ listName, draft, onClose }: PairPickerSheetProps): ReactElement {
@@ -25,6 +28,8 @@ export function PairPickerSheet({ listName, draft, onClose }: PairPickerSheetPro
   const pair: PlayerPair | undefined = keys.length === 2 ? [keys[0], keys[1]] : undefined;
   const problem = pair && describePairProblem({ draft, listName, pair }, translator);
   const isNumbered = draft.mode === 'number';
+  const nameColumnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = isNumbered ? NUMBER_COLUMN_COUNT : nameColumnCount;
 
   /** A third player replaces the second. */
   function toggleKey(key: PlayerKey): void {
@@ -56,7 +61,7 @@ export function PairPickerSheet({ listName, draft, onClose }: PairPickerSheetPro
         {draft.players.map(({ key, label }) => {
           const isSelected = keys.includes(key);
           return (
-            <View key={key} style={[styles.cell, isNumbered && styles.numberCell]}>
+            <View key={key} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
               <Touchable
                 role="checkbox"
                 aria-label={getPlayerName(label, draft.mode, translator)}
@@ -84,8 +89,7 @@ export function PairPickerSheet({ listName, draft, onClose }: PairPickerSheetPro
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
-  cell: { width: '50%', padding: spacing.xs },
-  numberCell: { width: '25%' },
+  cell: { padding: spacing.xs },
   player: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -101,5 +105,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedPlayer: { borderColor: colors.accentText, backgroundColor: colors.accentSoft },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

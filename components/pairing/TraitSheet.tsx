@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,6 +12,7 @@ import type { PlayerTraits } from '@/lib/setup/types';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/tokens';
 import { setPlayerTraits } from '@/store/useSetupStore';
 
+const MIN_NAME_WIDTH = 100;
 const GENDERS = ['female', 'male'] as const;
 const LEVELS = Array.from({ length: MAX_LEVEL - MIN_LEVEL + 1 }, (_, index) => MIN_LEVEL + index);
 
@@ -23,6 +24,7 @@ type TraitSheetProps = { trait: keyof PlayerTraits; draft: ScheduleDraft; onClos
 export function TraitSheet({ trait, draft, onClose }: TraitSheetProps): ReactElement {
   const translator = useTranslation();
   const { t } = translator;
+  const { fontScale } = useWindowDimensions();
   const options: TraitOption[] = [
     ...(trait === 'gender'
       ? GENDERS.map((value) => ({ value, label: t(`pairing.${value}`), description: t(`pairing.${value}`) }))
@@ -42,7 +44,7 @@ export function TraitSheet({ trait, draft, onClose }: TraitSheetProps): ReactEle
         const name = getPlayerName(player.label, draft.mode, translator);
         return (
           <View key={player.key} style={styles.row}>
-            <Text variant="bodyStrong" style={styles.name}>
+            <Text variant="bodyStrong" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
               {name}
             </Text>
             <View style={styles[trait]}>
@@ -73,7 +75,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  name: { flexGrow: 1, flexBasis: 100 },
+  name: { flexGrow: 1, minWidth: 0 },
   gender: { flexBasis: 204 },
   level: { flexGrow: 1, flexBasis: (LEVELS.length + 1) * MIN_TOUCH_SIZE },
 });

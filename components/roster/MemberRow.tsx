@@ -110,5 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceRaised,
   },
-  name: { flex: 1, fontSize: 16 },
+  name: { flex: 1, minWidth: 0, fontSize: 16 },
 }));

@@ -27,7 +27,8 @@ export function ReorderRow({ name, index, isLast }: ReorderRowProps): ReactEleme
         {name}
       </Text>
       <IconButton
-        icon="push-outline"
+        icon="play-skip-back-outline"
+        style={styles.moveToTop}
         label={t('roster.moveToTop', { name })}
         isDisabled={index === 0}
         onPress={() => moveTo(0)}
@@ -58,5 +59,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   position: { minWidth: 40 },
-  name: { flex: 1, paddingHorizontal: spacing.xs, fontSize: 16 },
+  moveToTop: { transform: [{ rotate: '90deg' }] },
+  name: { flex: 1, minWidth: 0, paddingHorizontal: spacing.xs, fontSize: 16 },
 }));

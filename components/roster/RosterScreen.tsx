@@ -60,7 +60,14 @@ export function RosterScreen(): ReactElement {
     [query, clearText],
   );
 
-  if (isReordering) return <ReorderScreen onDone={() => setIsReordering(false)} />;
+  if (isReordering) {
+    return (
+      <>
+        <ReorderScreen onDone={() => setIsReordering(false)} />
+        {discardSheet}
+      </>
+    );
+  }
   return (
     <>
       <Screen

@@ -14,13 +14,18 @@ type NextBarProps = {
 };
 
 export function NextBar({ title, description, isDisabled, onNext }: NextBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   return (
     <View style={styles.bar}>
       <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="number" style={styles.title}>
-          {title}
-        </Text>
+        {/* The number font has no Japanese glyphs, and its fallback is not bold. */}
+        {language === 'ja' ? (
+          <Text variant="heading">{title}</Text>
+        ) : (
+          <Text variant="number" style={styles.title}>
+            {title}
+          </Text>
+        )}
         <Text variant="caption" color={isDisabled ? 'warning' : 'textSecondary'} maxFontSizeMultiplier={1.5}>
           {description}
         </Text>
