@@ -10,7 +10,7 @@ const RELATION_COLORS: Record<Relation, ColorName> = { partners: 'accentText', o
 
 /** From the lowest counts to the highest. `alpha` is the hexadecimal suffix of the fill color. */
 const SHADES: readonly { alpha: string; textColor: ColorName }[] = [
-  { alpha: '2E', textColor: 'text' },
+  { alpha: '38', textColor: 'text' },
   { alpha: '66', textColor: 'text' },
   { alpha: 'FF', textColor: 'background' },
 ];

@@ -36,6 +36,11 @@ export function PlayerTable({ columns, rows }: PlayerTableProps): ReactElement {
   return (
     <View>
       <View aria-hidden style={[styles.line, styles.head]}>
+        {!isStacked && rows.some((row) => row.rank !== undefined) && (
+          <Text variant="name" color="textSecondary" style={[styles.rank, styles.heading]}>
+            #
+          </Text>
+        )}
         {!isStacked && (
           <Text variant="name" color="textSecondary" style={[styles.heading, styles.player]}>
             {t('tally.player')}

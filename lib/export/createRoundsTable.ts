@@ -29,7 +29,7 @@ export function createRoundsTable(schedule: Schedule, { t }: Translator): PrintT
   function renderTeam(match: Match, team: 'teamA' | 'teamB', mark: string): Block {
     const { html, height } = renderPhrases(listPhrases(match[team], '\u00A0·'), teamBox);
     const points = match.state === 'done' ? match.score?.[team] : undefined;
-    const score = schedule.keepScores ? `<span class="score">${points ?? ''}</span>` : '';
+    const score = schedule.keepScores ? `<span class="score"><small>${points ?? ''}</small></span>` : '';
     return { html: `<div class="team"><small>${mark}</small><div>${html}</div>${score}</div>`, height };
   }
 

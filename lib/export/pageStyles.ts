@@ -19,7 +19,7 @@ export const CELL_INSET = { width: 13, height: 9 };
 export const ROUND_NUMBER_HEIGHT = 25;
 export const TEAM_MARK_WIDTH = 18;
 export const TEAM_GAP = 5;
-export const SCORE_WIDTH = 28;
+export const SCORE_WIDTH = 30;
 
 // The margin is padding on each page: iOS takes page margins from a print option, and Android only from @page.
 export const PAGE_CSS = `
@@ -51,13 +51,15 @@ small { font-size: 11px; font-weight: 400; }
 .team > small { flex: none; width: ${TEAM_MARK_WIDTH}px; white-space: nowrap; }
 .team > small > b { font-size: 15px; line-height: 1; }
 .team > div { flex: 1; min-width: 0; }
-.score { flex: none; width: ${SCORE_WIDTH}px; font-size: 15px; line-height: 1; text-align: right; white-space: nowrap; }
-.score:empty::before { content: ''; display: block; height: 15px; margin: 0 4px; border: 1px solid #777; }
+.score {
+  flex: none; width: ${SCORE_WIDTH - 6}px; height: 1.15em; margin: 0 3px; border: 1px solid #555;
+  display: flex; align-items: center; justify-content: center; font-weight: 400; white-space: nowrap;
+}
+.score > small { font-size: 12px; line-height: 1; }
 .side-by-side { display: flex; }
 .side-by-side .team { flex: 1; min-width: 0; }
 .side-by-side .team:first-child > div { text-align: right; }
 .side-by-side .team:last-child > small { width: ${TEAM_MARK_WIDTH + CELL_INSET.width / 2}px; text-align: center; }
 .side-by-side .team:last-child > div { order: 1; }
-.side-by-side .score { text-align: center; }
 .footnote { height: ${FOOTNOTE_HEIGHT}px; padding-top: 6px; font-size: 10px; }
 `;

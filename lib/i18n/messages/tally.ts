@@ -114,7 +114,7 @@ export const tallyMessages = defineMessages({
     record: '勝–分–敗',
     pointDifference: '得失点',
     winRate: '勝率',
-    tiedRank: '同%{rank}',
+    tiedRank: '%{rank}T',
     rankLabel: '%{rank}位',
     tiedRankLabel: '同率%{rank}位',
     standingLabel:
