@@ -1,20 +1,21 @@
 import type { Services } from '@/lib/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createDevBilling } from './devBilling';
 import { createDevExporter } from './devExporter';
 import { createDevNotifier } from './devNotifier';
 import { createDevWeatherServices } from './devWeatherServices';
 import { createFakeAdSlot } from './fakeAdSlot';
-import { createFakeBilling } from './fakeBilling';
+import type { FakeBilling } from './fakeBilling';
 import { createFakeWidgetBridge } from './fakeWidgetBridge';
 
-export type DevServices = Services & { billing: ReturnType<typeof createFakeBilling> };
+export type DevServices = Services & { billing: FakeBilling };
 
 export function createDevServices(): DevServices {
   return {
     storage: AsyncStorage,
     notifier: createDevNotifier(),
     widgetBridge: createFakeWidgetBridge(),
-    billing: createFakeBilling(),
+    billing: createDevBilling(),
     adSlot: createFakeAdSlot(),
     exporter: createDevExporter(),
     weather: createDevWeatherServices(),

@@ -20,6 +20,7 @@ export function TallySheet({ schedule, onClose }: TallySheetProps): ReactElement
       title={t('tally.title')}
       onClose={onClose}
       isFullHeight
+      contentKey={view}
       toolbar={
         <SegmentedControl
           label={t('tally.view')}

@@ -25,6 +25,8 @@ type SheetProps = {
   footer?: ReactNode;
   /** Takes the full height, so that content of changing length does not move the controls. */
   isFullHeight?: boolean;
+  /** The body scrolls back to its top when this changes. */
+  contentKey?: string;
   children?: ReactNode;
 };
 
@@ -32,7 +34,15 @@ type SheetProps = {
  * A bottom sheet that is open while mounted. Render it as a later sibling of Screen. It is an overlay rather
  * than a native modal, so that toasts show above it and one sheet can replace another at once.
  */
-export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  toolbar,
+  footer,
+  isFullHeight,
+  contentKey,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -82,7 +92,11 @@ export function Sheet({ title, onClose, toolbar, footer, isFullHeight, children 
             <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
           </View>
           {toolbar && <View style={styles.bar}>{toolbar}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            key={contentKey}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={[styles.bar, styles.footer]}>{footer}</View>}

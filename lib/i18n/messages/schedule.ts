@@ -136,7 +136,7 @@ export const scheduleMessages = defineMessages({
     regenerateRemaining: '残りのラウンド',
     regenerateAll: '最初からやり直す',
     regenerated: '対戦表を作り直しました',
-    playAgain: '同じ参加者でもう一度',
+    playAgain: '同じ参加者で新規',
     resume: 'この対戦表を再開',
     score: 'スコア',
     addScoreLabel: 'ラウンド%{round}、コート%{court}のスコアを入力',
