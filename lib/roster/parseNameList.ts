@@ -21,10 +21,11 @@ export type NameList = {
 
 type ParsedLine = { entries: ListEntry[]; hasMarker: boolean };
 
+// These two have no u flag: Babel rewrites such a literal, and LIST_MARKER recompiles their source.
 const NUMBERING =
-  /(?:#|No\.? ?)?\(?\d{1,3}(?:\uFE0F?\u20E3|(?:\.-|[.):º°-])(?!\d)| [-–—] | (?=\D))|[①-⑳❶-❿🔟]/u;
-const BULLET = /\[[ xX]?\]|\+(?!\d)|[-–—*>@•·・●○◯◎■□◆◇▪▫◦‣⁃▶►→☆★✓✔✅☑☐🎾🏸🏓]\uFE0F?/u;
-const LIST_MARKER = new RegExp(`^(?:(?:${NUMBERING.source}|${BULLET.source}) ?){1,3}`, 'u');
+  /(?:#|No\.? ?)?\(?\d{1,3}(?:\uFE0F?\u20E3|(?:\.-|[.):º°-])(?!\d)| [-–—] | (?=\D))|[①-⑳❶-❿]|🔟/;
+const BULLET = /\[[ xX]?\]|\+(?!\d)|[-–—*>@•·・●○◯◎■□◆◇▪▫◦‣⁃▶►→☆★✓✔✅☑☐]\uFE0F?|🎾|🏸|🏓/;
+const LIST_MARKER = new RegExp(`^(?:(?:${NUMBERING.source}|${BULLET.source}) ?){1,3}`);
 /** The space before the next item in "1. Aiko 2. Ben" or "@Aiko @Ben". */
 const INLINE_ITEM_BOUNDARY = / (?=\d{1,3}[.)] ?\D|[@•①-⑳])/u;
 /** "[10/01/27, 18:02:11] Aiko: " and "10/01/2027, 18:02 - Aiko: ", as chat apps copy several messages. */

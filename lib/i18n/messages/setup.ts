@@ -22,7 +22,7 @@ export const setupMessages = defineMessages({
     timer: 'Timer minutes',
     timerHint: '0 is off',
     start1234: 'Start from 1234',
-    start1234ByName: 'The first four on the list open court 1',
+    start1234ByName: 'The first four on the list open court\u00A01',
     start1234ByNumber: '1·2 vs 3·4 opens court 1',
     mixGroups: 'Mix the two groups',
     mixGroupsHint: 'Everyone meets, but now and then someone rests twice in a row',

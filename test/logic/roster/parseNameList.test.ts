@@ -33,6 +33,7 @@ describe('lists', () => {
     '- [x] Aiko\n✅ Ben\n* Carla',
     '1. Aiko 2. Ben 3. Carla',
     '@Aiko @Ben @Carla',
+    '🎾 Aiko\n🏸Ben\n🏓 Carla',
     '1. Aiko\n2. Ben\n3. Carla\n4.\n5. ',
   ])('removes the markers of %j', (text) => {
     expect(parseNameList(text).entries.map((entry) => entry.name)).toEqual(EXPECTED_NAMES);
