@@ -21,7 +21,7 @@ export type NameList = {
 
 type ParsedLine = { entries: ListEntry[]; hasMarker: boolean };
 
-// These two have no u flag: Babel rewrites such a literal, and LIST_MARKER recompiles their source.
+// LIST_MARKER compiles these two without the u flag, so an emoji cannot go in a character class.
 const NUMBERING =
   /(?:#|No\.? ?)?\(?\d{1,3}(?:\uFE0F?\u20E3|(?:\.-|[.):º°-])(?!\d)| [-–—] | (?=\D))|[①-⑳❶-❿]|🔟/;
 const BULLET = /\[[ xX]?\]|\+(?!\d)|[-–—*>@•·・●○◯◎■□◆◇▪▫◦‣⁃▶►→☆★✓✔✅☑☐]\uFE0F?|🎾|🏸|🏓/;
