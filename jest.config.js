@@ -16,7 +16,12 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     testMatch: ['<rootDir>/test/{screens,adapters}/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The entry that the package gives Metro. Its CommonJS build has lost its worklet markers.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     modulePathIgnorePatterns: ['<rootDir>/output', '<rootDir>/dev/dist'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
