@@ -26,7 +26,15 @@ module.exports = defineConfig([
       // tsc resolves these, with the platform extensions and type-only exports that the rules lack.
       'import/namespace': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   {

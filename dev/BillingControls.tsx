@@ -1,9 +1,9 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { refreshEntitlement } from '@/store/useEntitlementStore';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { BILLING_MODES, type FakeBilling } from './fakeBilling';
 
 const MODE_OPTIONS = BILLING_MODES.map((mode) => ({ value: mode, label: mode }));

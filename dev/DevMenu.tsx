@@ -1,3 +1,4 @@
+import { useState, type ReactElement } from 'react';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -6,7 +7,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii } from '@/lib/theme/tokens';
-import { useState, type ReactElement } from 'react';
 import { BillingControls } from './BillingControls';
 import type { DevServices } from './createDevServices';
 import { scenarios } from './scenarios';

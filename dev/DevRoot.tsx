@@ -1,8 +1,8 @@
-import { AppRoot } from '@/AppRoot';
-import { useSettingsStore, type Settings } from '@/store/useSettingsStore';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
+import { AppRoot } from '@/AppRoot';
+import { useSettingsStore, type Settings } from '@/store/useSettingsStore';
 import { createDevServices, type DevServices } from './createDevServices';
 import { DevMenu } from './DevMenu';
 import { loadScenario } from './loadScenario';

@@ -1,5 +1,5 @@
-import type { Services } from '@/lib/services/Services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '@/lib/services/Services';
 import { createDevBilling } from './devBilling';
 import { createDevExporter } from './devExporter';
 import { createDevNotifier } from './devNotifier';

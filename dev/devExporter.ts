@@ -1,6 +1,6 @@
+import { Platform } from 'react-native';
 import { createDeviceExporter } from '@/lib/services/device/createDeviceExporter';
 import type { Exporter } from '@/lib/services/Exporter';
-import { Platform } from 'react-native';
 
 async function openInNewTab(content: string, mimeType: string): Promise<void> {
   window.open(URL.createObjectURL(new Blob([content], { type: `${mimeType};charset=utf-8` })));

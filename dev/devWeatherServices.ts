@@ -1,6 +1,6 @@
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { LocationPermission, WeatherServices } from '@/lib/services/WeatherServices';
 import type { Coordinates } from '@/lib/weather/coordinates';
-import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { createSampleResponse, type SampleForecastOptions } from './sampleForecast';
 
 /** What the simulated device and server do. A delay of Infinity never ends. */

@@ -1,6 +1,6 @@
+import { createStore, type StoreApi } from 'zustand';
 import type { Entitlement, Plan } from '@/lib/premium/types';
 import type { Billing } from '@/lib/services/Billing';
-import { createStore, type StoreApi } from 'zustand';
 
 export const BILLING_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
 export const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60_000;

@@ -1,5 +1,5 @@
-import type { Settings } from '@/store/useSettingsStore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Settings } from '@/store/useSettingsStore';
 import { createDevServices, type DevServices } from './createDevServices';
 import type { Scenario } from './scenarios/Scenario';
 import { writeStoredValues } from './storedValues';

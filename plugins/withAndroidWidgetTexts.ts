@@ -1,7 +1,7 @@
 import { AndroidConfig, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
-import { nativeTexts } from './nativeTexts';
 import type { Language } from '@/lib/i18n/languages';
 import { WIDGET_NAME } from '@/widgets/widgetNames';
+import { nativeTexts } from './nativeTexts';
 
 /** Returns the string resources of the widget picker. react-native-android-widget names the description. */
 export function getAndroidWidgetStrings(language: Language): Record<string, string> {

@@ -2,8 +2,8 @@ import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { IOSConfig, withXcodeProject, type ConfigPlugin, type XcodeProject } from 'expo/config-plugins';
-import { nativeTexts } from './nativeTexts';
 import { LANGUAGES } from '@/lib/i18n/languages';
+import { nativeTexts } from './nativeTexts';
 
 /** The name that expo-widgets gives to the target, its group and its directory. */
 const TARGET_NAME = 'ExpoWidgetsTarget';

@@ -3,12 +3,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { JAPANESE_PREFECTURES } from './cities/japanesePrefectures';
-import { readGeoNamesCities, type GeoNamesCity } from './cities/readGeoNamesCities';
-import { selectJapaneseName, selectSearchNames } from './cities/selectCityNames';
 import type { Language } from '@/lib/i18n/languages';
 import { FIELD_SEPARATOR, type CityList } from '@/lib/weather/cityList';
 import { normalizeCityName } from '@/lib/weather/normalizeCityName';
+import { JAPANESE_PREFECTURES } from './cities/japanesePrefectures';
+import { readGeoNamesCities, type GeoNamesCity } from './cities/readGeoNamesCities';
+import { selectJapaneseName, selectSearchNames } from './cities/selectCityNames';
 
 const OUTPUT_PATH = join(__dirname, '../assets/data/cities.json');
 const MIN_POPULATION = 15_000;

@@ -1,8 +1,8 @@
 // Usage: npm run build:icons
 import path from 'node:path';
-import { launchBrowser } from './preview/launchBrowser';
 import { APP_MARK_PATH, APP_MARK_RADIUS } from '@/lib/theme/appMark';
 import { themeColors } from '@/lib/theme/colors';
+import { launchBrowser } from './preview/launchBrowser';
 
 const OUTPUT_DIRECTORY = 'assets/images';
 const colors = themeColors.dark;

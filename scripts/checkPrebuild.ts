@@ -6,12 +6,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import plist from '@expo/plist';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
-import { runExpo } from './runExpo';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { URL_SCHEME } from '@/lib/surfaces/links';
 import { BLOCKED_PERMISSIONS, USED_PERMISSIONS } from '@/plugins/androidPermissions';
 import { nativeTexts } from '@/plugins/nativeTexts';
 import { WIDGET_NAME } from '@/widgets/widgetNames';
+import { runExpo } from './runExpo';
 
 const PREBUILD_INPUTS = [
   'app.config.ts',

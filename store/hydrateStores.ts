@@ -1,9 +1,9 @@
+import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
+import { isNewerFormatKey } from '@/lib/storage/storageKeys';
 import { persistedStores } from './persistedStores';
 import { getRepository, openRepository } from './repository';
 import { hydrateSchedules } from './useScheduleStore';
 import { reportStorageProblem, useStorageProblemStore } from './useStorageProblemStore';
-import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
-import { isNewerFormatKey } from '@/lib/storage/storageKeys';
 
 /** Loads every store from storage. Rejects when storage cannot be read. */
 export async function hydrateStores(storage: KeyValueStorage): Promise<void> {

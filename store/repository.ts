@@ -1,8 +1,8 @@
+import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
+import { Repository } from '@/lib/storage/Repository';
 import { getTranslator } from './useSettingsStore';
 import { reportStorageProblem } from './useStorageProblemStore';
 import { showToast } from './useToastStore';
-import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
-import { Repository } from '@/lib/storage/Repository';
 
 let repository: Repository | undefined;
 

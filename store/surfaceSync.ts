@@ -1,12 +1,12 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
+import type { Services } from '@/lib/services/Services';
+import { SurfaceReconciler, type Surface } from '@/lib/surfaces/SurfaceReconciler';
+import type { SurfaceInput } from '@/lib/surfaces/types';
 import { useAlertPermissionStore } from './useAlertPermissionStore';
 import { useScheduleStore } from './useScheduleStore';
 import { getTranslator, useSettingsStore } from './useSettingsStore';
 import { showToast } from './useToastStore';
-import type { Services } from '@/lib/services/Services';
-import { SurfaceReconciler, type Surface } from '@/lib/surfaces/SurfaceReconciler';
-import type { SurfaceInput } from '@/lib/surfaces/types';
 
 let activeReconciler: SurfaceReconciler | undefined;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { readSchedule } from './useScheduleStore';
 import type { Schedule } from '@/lib/session/types';
+import { readSchedule } from './useScheduleStore';
 
 export type EarlierSchedule =
   { status: 'loading' | 'unavailable' } | { status: 'loaded'; schedule: Schedule };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { persistStore } from './persistStore';
 import type { Entitlement, PurchaseAction, PurchaseOutcome } from '@/lib/premium/types';
 import type { Billing } from '@/lib/services/Billing';
+import { persistStore } from './persistStore';
 
 const entitlementSchema = z.discriminatedUnion('premium', [
   z.object({ premium: z.literal(true), expiresAt: z.number(), checkedAt: z.number() }),

@@ -1,8 +1,8 @@
 import { getRandomValues } from 'expo-crypto';
 import { create } from 'zustand';
+import type { PlanningContext } from '@/lib/session/planRounds';
 import { getTranslator } from './useSettingsStore';
 import { showToast } from './useToastStore';
-import type { PlanningContext } from '@/lib/session/planRounds';
 
 /** progress is the finished fraction of a running search, or null when none runs. */
 export const usePlanningStore = create<{ progress: number | null }>(() => ({ progress: null }));

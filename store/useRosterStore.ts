@@ -1,10 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { persistStore } from './persistStore';
-import { genderSchema, levelSchema } from './scheduleSchema';
-import { getTranslator } from './useSettingsStore';
-import { showToast } from './useToastStore';
 import {
   appendMembers,
   removeMember,
@@ -14,6 +10,10 @@ import {
   type DeletedMember,
 } from '@/lib/roster/members';
 import type { Member, Roster } from '@/lib/roster/types';
+import { persistStore } from './persistStore';
+import { genderSchema, levelSchema } from './scheduleSchema';
+import { getTranslator } from './useSettingsStore';
+import { showToast } from './useToastStore';
 
 /** The last 12 hexadecimal digits of a version 4 UUID are all random. */
 const MEMBER_ID_LENGTH = 12;

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import { getRepository } from './repository';
-import { scheduleSchema } from './scheduleSchema';
-import { useToastStore } from './useToastStore';
 import { listRunningMatches } from '@/lib/session/matches';
 import { endMatches } from '@/lib/session/matchTransitions';
 import type { Schedule } from '@/lib/session/types';
 import { parseStorageKey } from '@/lib/storage/storageKeys';
+import { getRepository } from './repository';
+import { scheduleSchema } from './scheduleSchema';
+import { useToastStore } from './useToastStore';
 
 /** Keeps the largest possible history within the 6 MB that AsyncStorage allows on Android. */
 export const MAX_EARLIER_SCHEDULE_COUNT = 200;

@@ -1,9 +1,9 @@
 import { getLocales, type Locale } from 'expo-localization';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { persistStore } from './persistStore';
 import { LANGUAGES, selectLanguage, type Language } from '@/lib/i18n/languages';
 import { translators, type Translator } from '@/lib/i18n/translators';
+import { persistStore } from './persistStore';
 
 const settingsSchema = z.object({
   theme: z.enum(['dark', 'light', 'system']),

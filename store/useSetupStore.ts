@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { persistStore } from './persistStore';
-import { genderSchema, levelSchema, playerPairSchema } from './scheduleSchema';
-import { updateMember, useRosterStore } from './useRosterStore';
 import { COURT_RANGES, MAX_PLAYER_COUNT, MAX_ROUND_COUNT, MIN_PLAYER_COUNT } from '@/lib/scheduling/sizes';
 import type { PlayerKey, PlayerPair } from '@/lib/session/types';
 import { DEFAULT_SETUP_VALUES } from '@/lib/setup/defaultSetupValues';
 import { isSamePair, prunePairs } from '@/lib/setup/pairs';
 import { MAX_TIMER_MINUTES, type PairListName, type PlayerTraits, type SetupValues } from '@/lib/setup/types';
+import { persistStore } from './persistStore';
+import { genderSchema, levelSchema, playerPairSchema } from './scheduleSchema';
+import { updateMember, useRosterStore } from './useRosterStore';
 
 const setupSchema = z.object({
   mode: z.enum(['name', 'number']),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { persistStore } from './persistStore';
 import { areCoordinatesEqual, getDistanceKm, type Coordinates } from '@/lib/weather/coordinates';
 import { findNearestCity } from '@/lib/weather/findNearestCity';
 import { forecastSchema, type Forecast } from '@/lib/weather/forecast';
 import { loadCityList } from '@/lib/weather/loadCityList';
 import { createPlace, placeSchema, type Place } from '@/lib/weather/place';
+import { persistStore } from './persistStore';
 
 /** An approximate position varies by about 2 km between readings of a phone that has not moved. */
 const MIN_MOVE_DISTANCE_KM = 3;

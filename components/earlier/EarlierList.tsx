@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EarlierRow } from './EarlierRow';
-import type { ScheduleSelection } from './ScheduleActionsSheet';
 import { Divider } from '@/components/ui/Divider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
 import { MAX_EARLIER_SCHEDULE_COUNT, useScheduleStore } from '@/store/useScheduleStore';
+import { EarlierRow } from './EarlierRow';
+import type { ScheduleSelection } from './ScheduleActionsSheet';
 
 type EarlierListProps = { onOpenActions: (selection: ScheduleSelection) => void };
 

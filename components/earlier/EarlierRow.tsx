@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ScheduleSelection } from './ScheduleActionsSheet';
-import { useScheduleLabels } from './useScheduleLabels';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -13,6 +11,8 @@ import type { Schedule } from '@/lib/session/types';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { useEarlierSchedule } from '@/store/useEarlierSchedule';
+import type { ScheduleSelection } from './ScheduleActionsSheet';
+import { useScheduleLabels } from './useScheduleLabels';
 
 type LoadedRowProps = { schedule: Schedule; onOpenActions: () => void };
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { DeleteScheduleSheet } from './DeleteScheduleSheet';
-import { ScheduleMenuSheet } from './ScheduleMenuSheet';
 import { ShareSheet } from '@/components/share/ShareSheet';
 import type { Schedule } from '@/lib/session/types';
+import { DeleteScheduleSheet } from './DeleteScheduleSheet';
+import { ScheduleMenuSheet } from './ScheduleMenuSheet';
 
 /** schedule is absent when it could not be read; deletion is then the only action. */
 export type ScheduleSelection = { id: number; schedule?: Schedule };

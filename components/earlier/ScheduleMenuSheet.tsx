@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useScheduleLabels } from './useScheduleLabels';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Schedule } from '@/lib/session/types';
+import { useScheduleLabels } from './useScheduleLabels';
 
 type ScheduleMenuSheetProps = {
   schedule: Schedule;

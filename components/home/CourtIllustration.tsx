@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { AppMarkShapes } from './AppMark';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { useColors } from '@/lib/theme/ThemeContext';
 import { radii } from '@/lib/theme/tokens';
+import { AppMarkShapes } from './AppMark';
 
 /** A doubles court of 78 × 36 ft around the origin, at 4 units per foot. */
 const COURT_LINES = 'M-156 -72H156V72H-156ZM-156 -54H156M-156 54H156M-84 -54V54M84 -54V54M-84 0H84M0 -84V84';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScheduleStateChip } from './ScheduleStateChip';
 import { useScheduleLabels } from '@/components/earlier/useScheduleLabels';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { getCurrentRoundIndex, getProgress, isFinished } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 import { CONTROL_HEIGHT, spacing } from '@/lib/theme/tokens';
+import { ScheduleStateChip } from './ScheduleStateChip';
 
 type CurrentScheduleCardProps = { schedule: Schedule; onOpenActions: () => void };
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppMark } from './AppMark';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
 import { getTypeStyle } from '@/lib/theme/typography';
+import { AppMark } from './AppMark';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();

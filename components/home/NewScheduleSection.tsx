@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { EntryCard } from './EntryCard';
 import { Section } from '@/components/ui/Section';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from '@/lib/scheduling/sizes';
 import { useRosterStore } from '@/store/useRosterStore';
+import { EntryCard } from './EntryCard';
 
 export function NewScheduleSection(): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CourtIllustration } from './CourtIllustration';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
+import { CourtIllustration } from './CourtIllustration';
 
 export function NoScheduleCard(): ReactElement {
   const { t } = useTranslation();

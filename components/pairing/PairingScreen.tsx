@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { PairPickerSheet } from './PairPickerSheet';
-import { PairSection } from './PairSection';
-import { TraitSheet } from './TraitSheet';
 import { FirstProblem } from '@/components/setup/FirstProblem';
 import { OtherProblems } from '@/components/setup/OtherProblems';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -17,6 +14,9 @@ import type { ScheduleDraft } from '@/lib/session/types';
 import { reviewDraft } from '@/lib/setup/reviewDraft';
 import type { PairListName, PlayerTraits } from '@/lib/setup/types';
 import { updateSetup } from '@/store/useSetupStore';
+import { PairPickerSheet } from './PairPickerSheet';
+import { PairSection } from './PairSection';
+import { TraitSheet } from './TraitSheet';
 
 const PAIR_LIST_NAMES: readonly PairListName[] = ['fixedPairs', 'separatedPairs'];
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { usePremiumExpiry } from './usePremiumExpiry';
 import { useServices } from '@/lib/services/ServicesContext';
 import { listRunningMatches } from '@/lib/session/matches';
 import { useScheduleStore } from '@/store/useScheduleStore';
+import { usePremiumExpiry } from './usePremiumExpiry';
 
 /** Renders nothing under premium or while a match is running. */
 export function AdBanner(): ReactElement | null {

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { PlanCard } from './PlanCard';
-import { PremiumHero } from './PremiumHero';
-import { usePurchase } from './usePurchase';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Plan, PurchaseAction } from '@/lib/premium/types';
+import { PlanCard } from './PlanCard';
+import { PremiumHero } from './PremiumHero';
+import { usePurchase } from './usePurchase';
 
 type PlanOfferProps = {
   /** undefined while it loads. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { nameFieldProps } from './nameFieldProps';
-import type { NameInput } from './useNameInput';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { countLineBreaks } from '@/lib/roster/splitCells';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, spacing } from '@/lib/theme/tokens';
+import { nameFieldProps } from './nameFieldProps';
+import type { NameInput } from './useNameInput';
 
 const MAX_VISIBLE_LINE_COUNT = 3;
 

@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DiscardSheet } from './DiscardSheet';
-import { nameFieldProps } from './nameFieldProps';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,6 +11,8 @@ import { normalizeName } from '@/lib/roster/names';
 import type { Member } from '@/lib/roster/types';
 import { spacing } from '@/lib/theme/tokens';
 import { deleteMember, updateMember, useRosterStore } from '@/store/useRosterStore';
+import { DiscardSheet } from './DiscardSheet';
+import { nameFieldProps } from './nameFieldProps';
 
 type EditMemberSheetProps = { member: Member; onClose: () => void };
 

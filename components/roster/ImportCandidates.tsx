@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Checkmark } from './Checkmark';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -7,6 +6,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { ListEntry } from '@/lib/roster/parseNameList';
+import { Checkmark } from './Checkmark';
 
 /** The sheet's body is not virtualized, so a long list is shown a page at a time. */
 const PAGE_SIZE = 50;

@@ -1,6 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ImportCandidates } from './ImportCandidates';
-import { ImportNotices } from './ImportNotices';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Section } from '@/components/ui/Section';
@@ -11,6 +9,8 @@ import { MAX_MEMBER_COUNT } from '@/lib/roster/members';
 import { parseNameList, type LineLayout } from '@/lib/roster/parseNameList';
 import { planImport, type ImportPlan } from '@/lib/roster/planImport';
 import { useRosterStore } from '@/store/useRosterStore';
+import { ImportCandidates } from './ImportCandidates';
+import { ImportNotices } from './ImportNotices';
 
 const LINE_LAYOUTS: readonly LineLayout[] = ['everyCell', 'firstCell', 'wholeLine'];
 

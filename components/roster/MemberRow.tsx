@@ -1,8 +1,6 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Checkmark } from './Checkmark';
-import { SwipeActions } from './SwipeActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -12,6 +10,8 @@ import type { Member } from '@/lib/roster/types';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 import { deleteMember } from '@/store/useRosterStore';
+import { Checkmark } from './Checkmark';
+import { SwipeActions } from './SwipeActions';
 
 type MemberRowProps = {
   member: Member;

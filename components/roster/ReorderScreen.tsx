@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MemberList } from './MemberList';
-import { ReorderRow } from './ReorderRow';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -11,6 +9,8 @@ import { useBackButton } from '@/lib/hooks/useBackButton';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
 import { useRosterStore } from '@/store/useRosterStore';
+import { MemberList } from './MemberList';
+import { ReorderRow } from './ReorderRow';
 
 type ReorderScreenProps = { onDone: () => void };
 

@@ -1,16 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { AddMemberField } from './AddMemberField';
-import { EditMemberSheet } from './EditMemberSheet';
-import { ImportSheet } from './ImportSheet';
-import { MemberList } from './MemberList';
-import { MemberRow } from './MemberRow';
-import { ReorderScreen } from './ReorderScreen';
-import { RosterActions } from './RosterActions';
-import { RosterMenuSheet } from './RosterMenuSheet';
-import { useDiscardGuard } from './useDiscardGuard';
-import { useNameInput } from './useNameInput';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { NextBar } from '@/components/setup/NextBar';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -25,6 +15,16 @@ import { listValidCourtCounts } from '@/lib/scheduling/sizes';
 import { describePlayerCount } from '@/lib/setup/describePlayerCount';
 import { setAttendance, useRosterStore } from '@/store/useRosterStore';
 import { updateSetup } from '@/store/useSetupStore';
+import { AddMemberField } from './AddMemberField';
+import { EditMemberSheet } from './EditMemberSheet';
+import { ImportSheet } from './ImportSheet';
+import { MemberList } from './MemberList';
+import { MemberRow } from './MemberRow';
+import { ReorderScreen } from './ReorderScreen';
+import { RosterActions } from './RosterActions';
+import { RosterMenuSheet } from './RosterMenuSheet';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useNameInput } from './useNameInput';
 
 /** From this size on, the Add member field also filters the list. */
 const MIN_SEARCHABLE_MEMBER_COUNT = 25;

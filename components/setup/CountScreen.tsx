@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { NextBar } from './NextBar';
-import { PlayerCountGrid } from './PlayerCountGrid';
-import { useNumberField } from './useNumberField';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +12,9 @@ import { MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from '@/lib/scheduling/sizes';
 import { describePlayerCount } from '@/lib/setup/describePlayerCount';
 import { spacing } from '@/lib/theme/tokens';
 import { updateSetup, useSetupStore } from '@/store/useSetupStore';
+import { NextBar } from './NextBar';
+import { PlayerCountGrid } from './PlayerCountGrid';
+import { useNumberField } from './useNumberField';
 
 const RANGE = { min: MIN_PLAYER_COUNT, max: MAX_PLAYER_COUNT };
 

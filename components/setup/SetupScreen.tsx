@@ -1,12 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { CourtSelector } from './CourtSelector';
-import { DraftStatistics } from './DraftStatistics';
-import { FirstProblem } from './FirstProblem';
-import { OtherProblems } from './OtherProblems';
-import { PairingOptionsRow } from './PairingOptionsRow';
-import { RoundRobinNotice } from './RoundRobinNotice';
-import { useNumberField } from './useNumberField';
 import { useScheduleCreation } from '@/components/schedule/useScheduleCreation';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -24,6 +17,13 @@ import { summarizeDraft } from '@/lib/setup/summarizeDraft';
 import { MAX_TIMER_MINUTES } from '@/lib/setup/types';
 import { spacing } from '@/lib/theme/tokens';
 import { updateSetup } from '@/store/useSetupStore';
+import { CourtSelector } from './CourtSelector';
+import { DraftStatistics } from './DraftStatistics';
+import { FirstProblem } from './FirstProblem';
+import { OtherProblems } from './OtherProblems';
+import { PairingOptionsRow } from './PairingOptionsRow';
+import { RoundRobinNotice } from './RoundRobinNotice';
+import { useNumberField } from './useNumberField';
 
 const ROUND_RANGE = { min: 1, max: MAX_ROUND_COUNT };
 const TIMER_RANGE = { min: 0, max: MAX_TIMER_MINUTES };

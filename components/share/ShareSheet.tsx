@@ -1,6 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ShareRow } from './ShareRow';
-import { useExport, type ExportKind } from './useExport';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -8,6 +6,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { getCurrentRoundIndex, isFinished } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
+import { ShareRow } from './ShareRow';
+import { useExport, type ExportKind } from './useExport';
 
 type ShareSheetProps = { schedule: Schedule; onClose: () => void };
 

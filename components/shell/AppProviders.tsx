@@ -3,10 +3,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { AppearanceProvider } from './AppearanceProvider';
-import { LaunchGate } from './LaunchGate';
 import type { Services } from '@/lib/services/Services';
 import { ServicesContext } from '@/lib/services/ServicesContext';
+import { AppearanceProvider } from './AppearanceProvider';
+import { LaunchGate } from './LaunchGate';
 
 type AppProvidersProps = { services: Services; children: ReactNode };
 

@@ -2,10 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
-import { CrashScreen } from './CrashScreen';
 import { useServices } from '@/lib/services/ServicesContext';
 import { fontSources } from '@/lib/theme/fonts';
 import { hydrateStores } from '@/store/hydrateStores';
+import { CrashScreen } from './CrashScreen';
 
 type LaunchGateProps = { children: ReactNode };
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastView } from './ToastView';
 import { useSheetStackStore } from '@/components/ui/useSheetStackStore';
 import { CONTROL_HEIGHT, spacing } from '@/lib/theme/tokens';
 import { useToastStore } from '@/store/useToastStore';
+import { ToastView } from './ToastView';
 
 const BOTTOM_BAR_HEIGHT = CONTROL_HEIGHT + 2 * spacing.md;
 

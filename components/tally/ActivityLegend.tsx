@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityMark } from './ActivityMark';
 import { Text } from '@/components/ui/Text';
 import type { MessageKey } from '@/lib/i18n/catalog';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { RoundActivity } from '@/lib/session/getTally';
 import { spacing } from '@/lib/theme/tokens';
+import { ActivityMark } from './ActivityMark';
 
 const ENTRIES: { labelKey: MessageKey; activity: RoundActivity }[] = [
   { labelKey: 'tally.playedLegend', activity: { kind: 'game', hasStarted: true } },

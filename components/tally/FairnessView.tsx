@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { FairnessOverview } from './FairnessOverview';
-import { HeatMap } from './HeatMap';
-import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -13,6 +10,9 @@ import { countDistinctPlayers, countMeetings, type Relation } from '@/lib/sessio
 import { getTally, type PlayerTally } from '@/lib/session/getTally';
 import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
+import { FairnessOverview } from './FairnessOverview';
+import { HeatMap } from './HeatMap';
+import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 
 const RELATIONS: readonly Relation[] = ['partners', 'opponents'];
 

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityLegend } from './ActivityLegend';
-import { ActivityMark } from './ActivityMark';
-import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 import { Card } from '@/components/ui/Card';
 import { formatAbsences } from '@/lib/format/formatAbsences';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
@@ -10,6 +7,9 @@ import { getTally, type ActivityCount, type PlayerTally } from '@/lib/session/ge
 import { hasPlayBegun, isFinished } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
+import { ActivityLegend } from './ActivityLegend';
+import { ActivityMark } from './ActivityMark';
+import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 
 const COLUMN_WIDTH = 60;
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { describeMeetings } from './describeMeetings';
-import { getHeatMapLayout, LABEL_FONT_SIZE, MAX_FONT_SCALE } from './getHeatMapLayout';
-import { HeatMapCell } from './HeatMapCell';
-import { HeatMapColumnLabel } from './HeatMapColumnLabel';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { getMaxMeetingCount, type MeetingMatrix, type Relation } from '@/lib/session/countMeetings';
 import { spacing } from '@/lib/theme/tokens';
+import { describeMeetings } from './describeMeetings';
+import { getHeatMapLayout, LABEL_FONT_SIZE, MAX_FONT_SCALE } from './getHeatMapLayout';
+import { HeatMapCell } from './HeatMapCell';
+import { HeatMapColumnLabel } from './HeatMapColumnLabel';
 
 const CELL_GAP = 2;
 const MAX_SPLIT_ROW_HEIGHT = 20;

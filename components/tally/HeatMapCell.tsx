@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_FONT_SCALE } from './getHeatMapLayout';
 import { Text } from '@/components/ui/Text';
 import type { Relation } from '@/lib/session/countMeetings';
 import type { ColorName } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/ThemeContext';
+import { MAX_FONT_SCALE } from './getHeatMapLayout';
 
 const RELATION_COLORS: Record<Relation, ColorName> = { partners: 'accentText', opponents: 'secondaryAccent' };
 

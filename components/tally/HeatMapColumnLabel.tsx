@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LABEL_FONT_SIZE, MAX_FONT_SCALE } from './getHeatMapLayout';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/lib/theme/tokens';
+import { LABEL_FONT_SIZE, MAX_FONT_SCALE } from './getHeatMapLayout';
 
 type HeatMapColumnLabelProps = { label: string; width: number; labelLength: number };
 

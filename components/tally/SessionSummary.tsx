@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { SummaryStandings } from './SummaryStandings';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +14,7 @@ import { getProgress } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
+import { SummaryStandings } from './SummaryStandings';
 
 type SessionSummaryProps = { schedule: Schedule };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 import { formatStanding } from '@/lib/format/formatStanding';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Translator } from '@/lib/i18n/translators';
 import type { Standing } from '@/lib/session/getStandings';
+import { PlayerTable, type PlayerTableRow } from './PlayerTable';
 
 type StandingsTableProps = { standings: readonly Standing[] };
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { StandingsTable } from './StandingsTable';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { getStandings } from '@/lib/session/getStandings';
 import { getTally } from '@/lib/session/getTally';
 import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
+import { StandingsTable } from './StandingsTable';
 
 type StandingsViewProps = { schedule: Schedule; onClose: () => void };
 

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { StandingsTable } from './StandingsTable';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Standing } from '@/lib/session/getStandings';
+import { StandingsTable } from './StandingsTable';
 
 const LAST_LEADING_RANK = 3;
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { FairnessView } from './FairnessView';
-import { GamesView } from './GamesView';
-import { StandingsView } from './StandingsView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Schedule } from '@/lib/session/types';
+import { FairnessView } from './FairnessView';
+import { GamesView } from './GamesView';
+import { StandingsView } from './StandingsView';
 
 type TallyView = 'games' | 'fairness' | 'standings';
 

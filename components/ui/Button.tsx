@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { usePressGuard } from '@/lib/hooks/usePressGuard';
 import type { ColorName } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/ThemeContext';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import type { ColorName } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/ThemeContext';
 import { radii, spacing } from '@/lib/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 export type ChipTone = 'neutral' | 'accent' | 'secondary' | 'warning';
 

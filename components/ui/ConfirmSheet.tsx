@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { useTranslation } from '@/lib/i18n/LanguageContext';
 
 type ConfirmSheetProps = {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { radii, spacing } from '@/lib/theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { radii, spacing } from '@/lib/theme/tokens';
 
 type EmptyStateProps = {
   icon: IconName;

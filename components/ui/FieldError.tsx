@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing } from '@/lib/theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { spacing } from '@/lib/theme/tokens';
 
 type FieldErrorProps = { message: string };
 

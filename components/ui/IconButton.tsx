@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/lib/theme/colors';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii } from '@/lib/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type IconButtonProps = {
   icon: IconName;

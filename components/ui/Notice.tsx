@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { createThemedStyles } from '@/lib/theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
 
 type NoticeProps = {
   message: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { parseWholeNumber } from '@/lib/format/parseWholeNumber';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { FieldError } from './FieldError';
 import { Row } from './Row';
 import { Stepper, type StepperProps } from './Stepper';
-import { parseWholeNumber } from '@/lib/format/parseWholeNumber';
-import { useTranslation } from '@/lib/i18n/LanguageContext';
 
 type NumberRowProps = Omit<StepperProps, 'isLarge'> & { description?: string };
 

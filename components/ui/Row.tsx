@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 export type RowProps = {
   title: string;

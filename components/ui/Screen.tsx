@@ -2,9 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetStackStore } from './useSheetStackStore';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { spacing } from '@/lib/theme/tokens';
+import { useSheetStackStore } from './useSheetStackStore';
 
 type ScreenProps = {
   header?: ReactNode;

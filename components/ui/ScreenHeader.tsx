@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 type ScreenHeaderProps = {
   title: string;

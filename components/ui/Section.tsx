@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
 import { spacing } from '@/lib/theme/tokens';
+import { Text } from './Text';
 
 type SectionProps = { title: string; children: ReactNode };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type SegmentedControlProps<Value> = {
   label: string;

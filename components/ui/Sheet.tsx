@@ -3,14 +3,14 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { pushSheet, useSheetStackStore } from './useSheetStackStore';
 import { useBackButton } from '@/lib/hooks/useBackButton';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { standardTiming } from '@/lib/theme/motion';
 import { spacing } from '@/lib/theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { pushSheet, useSheetStackStore } from './useSheetStackStore';
 
 const ENTER_DISTANCE = 48;
 /** Leaves room for a toast, whose Undo would otherwise lie over Close. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { IconButton } from './IconButton';
 import { parseWholeNumber } from '@/lib/format/parseWholeNumber';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { useColors } from '@/lib/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
 import { getTypeStyle } from '@/lib/theme/typography';
+import { IconButton } from './IconButton';
 
 export type StepperProps = {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Row, type RowProps } from './Row';
-import { Touchable } from './Touchable';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { standardTiming } from '@/lib/theme/motion';
 import { radii } from '@/lib/theme/tokens';
+import { Row, type RowProps } from './Row';
+import { Touchable } from './Touchable';
 
 const THUMB_TRAVEL = 20;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/lib/theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 type TextButtonProps = { label: string; onPress: () => void; color?: ColorName };
 

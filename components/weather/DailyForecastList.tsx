@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { DayRow } from './DayRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { DailyForecast } from '@/lib/weather/forecast';
+import { DayRow } from './DayRow';
 
 type DailyForecastListProps = { days: DailyForecast[]; todayDate: string };
 

@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { ConditionIcon } from './ConditionIcon';
-import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
-import { useWeatherFormats } from './useWeatherFormats';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
 import type { DailyForecast } from '@/lib/weather/forecast';
 import { getWeatherCondition } from '@/lib/weather/getWeatherCondition';
+import { ConditionIcon } from './ConditionIcon';
+import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
+import { useWeatherFormats } from './useWeatherFormats';
 
 const MIN_LIKELY_RAIN_PERCENT = 50;
 const MAX_FONT_SCALE = 1.35;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useTranslation } from '@/lib/i18n/LanguageContext';
+import { setPlace } from '@/store/useWeatherStore';
 import { ForecastSkeleton } from './ForecastSkeleton';
 import { LocationNotice } from './LocationNotice';
 import { PlaceSearch } from './PlaceSearch';
 import type { DeviceLocation } from './useDeviceLocation';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { useTranslation } from '@/lib/i18n/LanguageContext';
-import { setPlace } from '@/store/useWeatherStore';
 
 type FirstPlacePromptProps = { location: DeviceLocation };
 

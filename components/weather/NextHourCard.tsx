@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RainChart } from './RainChart';
-import { useWeatherFormats } from './useWeatherFormats';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
@@ -10,6 +8,8 @@ import { describeRainOutlook } from '@/lib/weather/describeRainOutlook';
 import type { Forecast } from '@/lib/weather/forecast';
 import { getRainOutlook } from '@/lib/weather/nextHour';
 import { formatUtcOffset, getPlaceTime, isInDeviceTimeZone } from '@/lib/weather/placeTime';
+import { RainChart } from './RainChart';
+import { useWeatherFormats } from './useWeatherFormats';
 
 type NextHourCardProps = { forecast: Forecast; now: number; isUpdating: boolean };
 

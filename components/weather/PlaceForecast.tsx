@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CreditLink } from './CreditLink';
-import { DailyForecastList } from './DailyForecastList';
-import { ForecastSkeleton } from './ForecastSkeleton';
-import { NextHourCard } from './NextHourCard';
-import { useForecast } from './useForecast';
-import { useWeatherFormats } from './useWeatherFormats';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +10,12 @@ import { formatForecastAge } from '@/lib/weather/formatForecastAge';
 import { getRainOutlook } from '@/lib/weather/nextHour';
 import type { Place } from '@/lib/weather/place';
 import { getPlaceDate, selectUpcomingDays } from '@/lib/weather/placeTime';
+import { CreditLink } from './CreditLink';
+import { DailyForecastList } from './DailyForecastList';
+import { ForecastSkeleton } from './ForecastSkeleton';
+import { NextHourCard } from './NextHourCard';
+import { useForecast } from './useForecast';
+import { useWeatherFormats } from './useWeatherFormats';
 
 type PlaceForecastProps = { place: Place };
 

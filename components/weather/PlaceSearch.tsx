@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { CreditLink } from './CreditLink';
-import { PlaceResults } from './PlaceResults';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TextField } from '@/components/ui/TextField';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { loadCityList } from '@/lib/weather/loadCityList';
 import type { Place } from '@/lib/weather/place';
 import { searchPlaces } from '@/lib/weather/searchPlaces';
+import { CreditLink } from './CreditLink';
+import { PlaceResults } from './PlaceResults';
 
 type PlaceSearchProps = {
   onSelect: (place: Place) => void;

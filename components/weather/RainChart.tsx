@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useWeatherFormats } from './useWeatherFormats';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
@@ -8,6 +7,7 @@ import { radii, spacing } from '@/lib/theme/tokens';
 import type { Forecast, RainSlot } from '@/lib/weather/forecast';
 import { isSlotWet, selectNextHourSlots } from '@/lib/weather/nextHour';
 import { getPlaceTime } from '@/lib/weather/placeTime';
+import { useWeatherFormats } from './useWeatherFormats';
 
 const MIN_BAR_HEIGHT = 10;
 const MAX_BAR_HEIGHT = 76;

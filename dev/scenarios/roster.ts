@@ -1,11 +1,11 @@
+import { createSampleRoster } from '@/dev/sampleData';
+import { JAPANESE_NAMES, LONG_NAMES, SHORT_NAMES } from '@/dev/sampleNames';
+import type { StoredValues } from '@/dev/storedValues';
 import { MAX_MEMBER_COUNT } from '@/lib/roster/members';
 import type { Roster } from '@/lib/roster/types';
 import { DEFAULT_SETUP_VALUES } from '@/lib/setup/defaultSetupValues';
 import type { SetupValues } from '@/lib/setup/types';
 import type { Scenario } from './Scenario';
-import { createSampleRoster } from '@/dev/sampleData';
-import { JAPANESE_NAMES, LONG_NAMES, SHORT_NAMES } from '@/dev/sampleNames';
-import type { StoredValues } from '@/dev/storedValues';
 
 const ABSENT_IDS = ['member-2', 'member-6', 'member-12', 'member-15'];
 

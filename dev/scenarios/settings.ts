@@ -1,6 +1,6 @@
+import { createFakeBilling, SUBSCRIPTION_DURATION_MS, type FakeBilling } from '@/dev/fakeBilling';
 import { createStubBilling } from '@/lib/services/device/createStubBilling';
 import type { Scenario } from './Scenario';
-import { createFakeBilling, SUBSCRIPTION_DURATION_MS, type FakeBilling } from '@/dev/fakeBilling';
 
 function createBillingScenario(name: string, route: string, createBilling: () => FakeBilling): Scenario {
   return { name, route, createServices: () => ({ billing: createBilling() }) };

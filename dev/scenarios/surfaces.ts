@@ -1,8 +1,8 @@
-import type { AlertPermission } from '@/lib/services/Notifier';
-import type { Scenario } from './Scenario';
 import { createDevNotifier } from '@/dev/devNotifier';
 import { createSampleSchedule } from '@/dev/sampleData';
 import { getScheduleValues } from '@/dev/storedValues';
+import type { AlertPermission } from '@/lib/services/Notifier';
+import type { Scenario } from './Scenario';
 
 function createPermissionScenario(name: string, route: string, permission: AlertPermission): Scenario {
   return {

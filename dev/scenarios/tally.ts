@@ -1,11 +1,11 @@
+import { createSampleSchedule } from '@/dev/sampleData';
+import { JAPANESE_NAMES, LONG_NAMES } from '@/dev/sampleNames';
+import { getScheduleValues } from '@/dev/storedValues';
 import type { Exporter } from '@/lib/services/Exporter';
 import { applyChange } from '@/lib/session/applyChange';
 import type { SessionChange } from '@/lib/session/SessionChange';
 import type { Schedule } from '@/lib/session/types';
 import type { Scenario } from './Scenario';
-import { createSampleSchedule } from '@/dev/sampleData';
-import { JAPANESE_NAMES, LONG_NAMES } from '@/dev/sampleNames';
-import { getScheduleValues } from '@/dev/storedValues';
 
 /** Returns 13 players on 3 courts for 4 rounds, after which three leave, one arrives and 2 courts remain. */
 export async function createChangedSchedule(): Promise<Schedule> {

@@ -1,8 +1,8 @@
+import { createDevWeatherServices, type WeatherSimulation } from '@/dev/devWeatherServices';
+import { createSampleWeather, SAMPLE_PLACE } from '@/dev/sampleForecast';
 import { createPlace } from '@/lib/weather/place';
 import type { WeatherState } from '@/store/useWeatherStore';
 import type { Scenario } from './Scenario';
-import { createDevWeatherServices, type WeatherSimulation } from '@/dev/devWeatherServices';
-import { createSampleWeather, SAMPLE_PLACE } from '@/dev/sampleForecast';
 
 const DISTANT_PLACE = createPlace(
   'manual',

@@ -1,12 +1,12 @@
+import type { Translator } from '@/lib/i18n/translators';
+import { getRelaxations } from '@/lib/session/getRelaxations';
+import { getPlayerLabels } from '@/lib/session/players';
+import type { Match, PlayerKey, Round, Schedule } from '@/lib/session/types';
 import { getRoundsLayout, RESTING_COLUMN_WIDTH, ROUND_COLUMN_WIDTH } from './getRoundsLayout';
 import { ROUND_NUMBER_HEIGHT, TEAM_GAP } from './pageStyles';
 import type { Block, PrintTable } from './paginateTables';
 import { renderPhrases } from './renderPhrases';
 import { renderRow } from './renderRow';
-import type { Translator } from '@/lib/i18n/translators';
-import { getRelaxations } from '@/lib/session/getRelaxations';
-import { getPlayerLabels } from '@/lib/session/players';
-import type { Match, PlayerKey, Round, Schedule } from '@/lib/session/types';
 
 /** U+FE0E selects the black glyph rather than the emoji. */
 const WARNING_SIGN = '⚠\uFE0E';

@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
+import { formatDate } from '@/lib/format/formatDate';
+import type { Translator } from '@/lib/i18n/translators';
+import type { PrintableDocument } from '@/lib/services/Exporter';
+import type { Schedule } from '@/lib/session/types';
 import { createRoundsTable } from './createRoundsTable';
 import { createStandingsTable } from './createStandingsTable';
 import { createTallyTable } from './createTallyTable';
 import { formatScheduleSize } from './formatScheduleSize';
 import { PAGE_CSS } from './pageStyles';
 import { paginateTables } from './paginateTables';
-import { formatDate } from '@/lib/format/formatDate';
-import type { Translator } from '@/lib/i18n/translators';
-import type { PrintableDocument } from '@/lib/services/Exporter';
-import type { Schedule } from '@/lib/session/types';
 
 /** Returns the printed sheet: the rounds, the tally and, once a match has a score, the standings. */
 export function createScheduleDocument(schedule: Schedule, translator: Translator): PrintableDocument {

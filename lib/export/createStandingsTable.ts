@@ -1,11 +1,11 @@
-import { CELL_INSET, CONTENT_WIDTH, TABLE_FONT_SIZE } from './pageStyles';
-import type { Block, PrintTable } from './paginateTables';
-import { renderPhrases } from './renderPhrases';
-import { renderRow } from './renderRow';
 import { formatStanding } from '@/lib/format/formatStanding';
 import type { Translator } from '@/lib/i18n/translators';
 import { getStandings, type Standing } from '@/lib/session/getStandings';
 import type { Schedule } from '@/lib/session/types';
+import { CELL_INSET, CONTENT_WIDTH, TABLE_FONT_SIZE } from './pageStyles';
+import type { Block, PrintTable } from './paginateTables';
+import { renderPhrases } from './renderPhrases';
+import { renderRow } from './renderRow';
 
 const RANK_COLUMN_WIDTH = 56;
 const FIGURE_COLUMN_WIDTH = 88;

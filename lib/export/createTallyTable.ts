@@ -1,11 +1,11 @@
-import { CELL_INSET, CONTENT_WIDTH, TABLE_FONT_SIZE } from './pageStyles';
-import type { Block, PrintTable } from './paginateTables';
-import { renderPhrases } from './renderPhrases';
-import { renderRow } from './renderRow';
 import { formatAbsences } from '@/lib/format/formatAbsences';
 import type { Translator } from '@/lib/i18n/translators';
 import { getTally, type PlayerTally } from '@/lib/session/getTally';
 import type { Schedule } from '@/lib/session/types';
+import { CELL_INSET, CONTENT_WIDTH, TABLE_FONT_SIZE } from './pageStyles';
+import type { Block, PrintTable } from './paginateTables';
+import { renderPhrases } from './renderPhrases';
+import { renderRow } from './renderRow';
 
 const COUNT_COLUMN_WIDTH = 72;
 const NAME_WIDTH = CONTENT_WIDTH / 2 - 2 * COUNT_COLUMN_WIDTH - CELL_INSET.width;

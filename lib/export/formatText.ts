@@ -1,4 +1,3 @@
-import { formatScheduleSize } from './formatScheduleSize';
 import { formatDate } from '@/lib/format/formatDate';
 import { formatStanding } from '@/lib/format/formatStanding';
 import type { Translator } from '@/lib/i18n/translators';
@@ -6,6 +5,7 @@ import { getRelaxations } from '@/lib/session/getRelaxations';
 import { getStandings } from '@/lib/session/getStandings';
 import { getPlayerLabels, type PlayerLabels } from '@/lib/session/players';
 import type { Match, Round, Schedule } from '@/lib/session/types';
+import { formatScheduleSize } from './formatScheduleSize';
 
 /** The lines of one paragraph. */
 type Paragraph = string[];

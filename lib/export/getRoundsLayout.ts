@@ -1,8 +1,8 @@
+import { countCourtsInUse } from '@/lib/session/matches';
+import type { Schedule } from '@/lib/session/types';
 import { estimatePrintedWidth } from './estimatePrintedWidth';
 import { CELL_INSET, CONTENT_WIDTH, SCORE_WIDTH, TEAM_MARK_WIDTH } from './pageStyles';
 import type { TextBox } from './renderPhrases';
-import { countCourtsInUse } from '@/lib/session/matches';
-import type { Schedule } from '@/lib/session/types';
 
 export const ROUND_COLUMN_WIDTH = 56;
 export const RESTING_COLUMN_WIDTH = 148;

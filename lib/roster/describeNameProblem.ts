@@ -1,7 +1,7 @@
 import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import type { Translator } from '@/lib/i18n/translators';
 import type { NameProblem } from './members';
 import { countCharacters, MAX_NAME_LENGTH } from './names';
-import type { Translator } from '@/lib/i18n/translators';
 
 /** Keeps a pasted paragraph from filling the screen when a message quotes it. */
 const MAX_QUOTED_LENGTH = 40;

@@ -1,3 +1,6 @@
+import { generateSchedule } from '@/lib/scheduling/generateSchedule';
+import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
+import type { FixedRound, OpenRound } from '@/lib/scheduling/types';
 import {
   convertFromPlannedRound,
   convertToPlannedRound,
@@ -7,9 +10,6 @@ import {
 import { listActivePlayers } from './players';
 import { isRoundStarted } from './progress';
 import type { PlayerKey, Round, Schedule, ScheduleSettings } from './types';
-import { generateSchedule } from '@/lib/scheduling/generateSchedule';
-import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
-import type { FixedRound, OpenRound } from '@/lib/scheduling/types';
 
 export type PlanningContext = { seed: number; onProgress?: (fraction: number) => void };
 

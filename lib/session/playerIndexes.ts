@@ -1,5 +1,5 @@
-import type { PlayerKey, PlayerPair, PlayerRef, Round, ScheduleSettings } from './types';
 import type { PairingOptions, PlannedRound, Team } from '@/lib/scheduling/types';
+import type { PlayerKey, PlayerPair, PlayerRef, Round, ScheduleSettings } from './types';
 
 // Conversions between a schedule's player keys and the generator's player indexes.
 

@@ -1,9 +1,9 @@
-import type { SetupValues } from './types';
 import { listAttendees } from '@/lib/roster/members';
 import type { Roster } from '@/lib/roster/types';
 import { findNearestCourtCount, isSplitSize } from '@/lib/scheduling/sizes';
 import { createNumberedPlayer } from '@/lib/session/players';
 import type { PlayerPair, PlayerRef, ScheduleDraft } from '@/lib/session/types';
+import type { SetupValues } from './types';
 
 function listPlayers({ mode, playerCount, numberedTraits }: SetupValues, roster: Roster): PlayerRef[] {
   if (mode === 'name') {

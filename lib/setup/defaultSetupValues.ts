@@ -1,5 +1,5 @@
-import type { SetupValues } from './types';
 import { COURT_RANGES } from '@/lib/scheduling/sizes';
+import type { SetupValues } from './types';
 
 export const DEFAULT_SETUP_VALUES: SetupValues = {
   mode: 'name',

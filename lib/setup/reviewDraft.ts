@@ -1,6 +1,3 @@
-import { getPlayerName } from './getPlayerName';
-import { isSamePair } from './pairs';
-import type { PairListName } from './types';
 import type { Translator } from '@/lib/i18n/translators';
 import {
   findOptionConflicts,
@@ -10,6 +7,9 @@ import {
 import { findOptionWarnings, type WarningQuery } from '@/lib/scheduling/findOptionWarnings';
 import { getPairingOptions } from '@/lib/session/playerIndexes';
 import type { PlayerPair, ScheduleDraft } from '@/lib/session/types';
+import { getPlayerName } from './getPlayerName';
+import { isSamePair } from './pairs';
+import type { PairListName } from './types';
 
 export type DraftReview = {
   /** Messages for the contradictions, each of which blocks generating. */

@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod';
+import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
 import { getQuarantineKey, getStorageKey } from './storageKeys';
 import { WriteQueue } from './WriteQueue';
-import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
 
 type RepositoryListeners = {
   onWriteError: (error: unknown) => void;

@@ -1,11 +1,11 @@
+import type { AlertPermission, Notifier } from '@/lib/services/Notifier';
+import type { WidgetBridge } from '@/lib/services/WidgetBridge';
+import { listRunningMatches } from '@/lib/session/matches';
 import { getLockScreenContent } from './getLockScreenContent';
 import { getWidgetContent } from './getWidgetContent';
 import { listTimerAlerts } from './listTimerAlerts';
 import { SurfaceUpdater } from './SurfaceUpdater';
 import type { SurfaceInput, TimerAlert } from './types';
-import type { AlertPermission, Notifier } from '@/lib/services/Notifier';
-import type { WidgetBridge } from '@/lib/services/WidgetBridge';
-import { listRunningMatches } from '@/lib/session/matches';
 
 /** iOS rounds a deadline down to a whole second, and rejects one in the past. */
 const MIN_ALERT_DELAY_MS = 1000;

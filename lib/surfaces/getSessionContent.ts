@@ -1,8 +1,8 @@
-import { SCHEDULE_URL } from './links';
-import type { CourtContent, SessionContent, SurfaceInput } from './types';
 import { formatTime } from '@/lib/format/formatTime';
 import type { Translator } from '@/lib/i18n/translators';
 import type { CourtStatus, SessionStatus } from '@/lib/session/getSessionStatus';
+import { SCHEDULE_URL } from './links';
+import type { CourtContent, SessionContent, SurfaceInput } from './types';
 
 function getCourtContent(court: CourtStatus, { translator, uses24HourClock }: SurfaceInput): CourtContent {
   const { t, language } = translator;

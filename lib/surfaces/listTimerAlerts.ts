@@ -1,5 +1,5 @@
-import type { SurfaceInput, TimerAlert } from './types';
 import { getDeadline, listRunningMatches } from '@/lib/session/matches';
+import type { SurfaceInput, TimerAlert } from './types';
 
 export const ALERT_ID_PREFIX = 'alert-';
 

@@ -1,5 +1,5 @@
-import type { Coordinates } from './coordinates';
 import type { Language } from '@/lib/i18n/languages';
+import type { Coordinates } from './coordinates';
 
 export const FIELD_SEPARATOR = '|';
 

@@ -1,5 +1,5 @@
-import type { RainOutlook } from './nextHour';
 import type { Translator } from '@/lib/i18n/translators';
+import type { RainOutlook } from './nextHour';
 
 /** time is the part of headline to highlight. */
 type RainDescription = { headline: string; time?: string; detail: string };

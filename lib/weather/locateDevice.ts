@@ -1,5 +1,5 @@
-import type { Coordinates } from './coordinates';
 import type { Locator } from '@/lib/services/WeatherServices';
+import type { Coordinates } from './coordinates';
 
 const POSITION_TIMEOUT_MS = 10_000;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import type { Language } from '@/lib/i18n/languages';
 import { selectLocalName, type LocalName } from './cityList';
 import { coordinatesSchema, formatCoordinates, roundCoordinates, type Coordinates } from './coordinates';
-import type { Language } from '@/lib/i18n/languages';
 
 export const placeSchema = z.object({
   /** A 'device' place is located again on every visit; a 'manual' place stays until it is changed. */

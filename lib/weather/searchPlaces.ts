@@ -1,9 +1,9 @@
+import type { Translator } from '@/lib/i18n/translators';
 import { selectLocalName, type City, type CityList } from './cityList';
 import { formatCoordinates } from './coordinates';
 import { parseCoordinates, type CoordinateProblem } from './parseCoordinates';
 import { createPlace, type Place } from './place';
 import { searchCities } from './searchCities';
-import type { Translator } from '@/lib/i18n/translators';
 
 type PlaceOption = { id: string; title: string; description: string; place: Place };
 

@@ -1,5 +1,5 @@
-import type { Screenshot } from './Screenshot';
 import type { Preview } from '@/scripts/preview/openPreview';
+import type { Screenshot } from './Screenshot';
 
 const SETTLE_TIME_MS = 500;
 const CHAT_LIST =

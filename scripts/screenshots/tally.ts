@@ -1,5 +1,5 @@
-import type { Screenshot } from './Screenshot';
 import type { MessageKey } from '@/lib/i18n/catalog';
+import type { Screenshot } from './Screenshot';
 
 const FAIRNESS: MessageKey[] = ['schedule.tally', 'tally.fairness'];
 const STANDINGS: MessageKey[] = ['schedule.tally', 'tally.standings'];

@@ -1,5 +1,5 @@
-import type { Screenshot } from './Screenshot';
 import type { Preview } from '@/scripts/preview/openPreview';
+import type { Screenshot } from './Screenshot';
 
 /** Scenarios that are captured as they open. */
 const SCENARIO_NAMES = [

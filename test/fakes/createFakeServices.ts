@@ -1,11 +1,11 @@
-import { createFakeExporter } from './fakeExporter';
-import { createFakeNotifier } from './fakeNotifier';
-import { createFakeWeatherServices } from './fakeWeatherServices';
-import { MemoryStorage } from './MemoryStorage';
 import { createFakeAdSlot } from '@/dev/fakeAdSlot';
 import { createFakeBilling } from '@/dev/fakeBilling';
 import { createFakeWidgetBridge } from '@/dev/fakeWidgetBridge';
 import type { Services } from '@/lib/services/Services';
+import { createFakeExporter } from './fakeExporter';
+import { createFakeNotifier } from './fakeNotifier';
+import { createFakeWeatherServices } from './fakeWeatherServices';
+import { MemoryStorage } from './MemoryStorage';
 
 export function createFakeServices() {
   return {

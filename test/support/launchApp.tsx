@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { advanceTime } from './userActions';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { writeStoredValues, type StoredValues } from '@/dev/storedValues';
 import { useToastStore } from '@/store/useToastStore';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
+import { advanceTime } from './userActions';
 
 // Test data is planned with the real generator, which needs real timers; renderRouter installs fake ones.
 afterEach(() => void jest.useRealTimers());

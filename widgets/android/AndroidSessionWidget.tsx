@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
+import type { WidgetContent } from '@/lib/surfaces/types';
+import { radii, spacing } from '@/lib/theme/tokens';
 import { MessageLayout } from './MessageLayout';
 import { SessionLayout } from './SessionLayout';
 import { widgetColors } from './WidgetText';
-import type { WidgetContent } from '@/lib/surfaces/types';
-import { radii, spacing } from '@/lib/theme/tokens';
 
 /** width and height are in dp. */
 type AndroidSessionWidgetProps = { content: WidgetContent; width: number; height: number };

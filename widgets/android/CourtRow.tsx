@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
-import { widgetColors, WidgetText } from './WidgetText';
 import { estimateTextWidth } from '@/lib/layout/estimateTextWidth';
 import type { CourtContent } from '@/lib/surfaces/types';
 import { radii, spacing } from '@/lib/theme/tokens';
+import { widgetColors, WidgetText } from './WidgetText';
 
 const MIN_NAME_SIZE = 12;
 const MAX_NAME_SIZE = 36;

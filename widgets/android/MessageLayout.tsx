@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
-import { WidgetText } from './WidgetText';
 import type { MessageContent } from '@/lib/surfaces/types';
 import { spacing } from '@/lib/theme/tokens';
+import { WidgetText } from './WidgetText';
 
 type MessageLayoutProps = { content: MessageContent };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
-import { CourtRow } from './CourtRow';
-import { WidgetText } from './WidgetText';
 import type { SessionContent } from '@/lib/surfaces/types';
 import { spacing } from '@/lib/theme/tokens';
+import { CourtRow } from './CourtRow';
+import { WidgetText } from './WidgetText';
 
 const HEADER_HEIGHT = 28;
 const FOOTER_HEIGHT = 20;

@@ -16,8 +16,8 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { IosWidgetTheme } from './iosWidgetTheme';
 import type { CourtContent, MessageContent, SessionContent, WidgetContent } from '@/lib/surfaces/types';
+import type { IosWidgetTheme } from './iosWidgetTheme';
 
 /** The props are empty while WidgetKit draws its placeholder. */
 type IosSessionWidgetProps = { content?: WidgetContent; theme?: IosWidgetTheme };

@@ -14,8 +14,8 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { IosWidgetTheme } from './iosWidgetTheme';
 import type { CourtContent, SessionContent } from '@/lib/surfaces/types';
+import type { IosWidgetTheme } from './iosWidgetTheme';
 
 /** At least one court of content is playing. */
 export type MatchActivityProps = { content: SessionContent; theme: IosWidgetTheme };

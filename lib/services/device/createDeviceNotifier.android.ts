@@ -4,9 +4,9 @@ import notifee, {
   AndroidVisibility,
   AuthorizationStatus,
 } from 'react-native-notify-kit';
+import type { AlertPermission, Notifier } from '@/lib/services/Notifier';
 import { ALERT_CHANNEL_ID, createAlertScheduler } from './createAlertScheduler';
 import { createMatchClocks } from './createMatchClocks';
-import type { AlertPermission, Notifier } from '@/lib/services/Notifier';
 
 /** Uses notify-kit: expo-notifications reports neither an unanswered prompt nor the exact-alarm setting. */
 async function getPermission(): Promise<AlertPermission> {

@@ -1,11 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { createLiveActivity, type LiveActivity } from 'expo-widgets';
 import { Linking } from 'react-native';
-import { createAlertScheduler } from './createAlertScheduler';
 import type { Notifier } from '@/lib/services/Notifier';
 import { iosWidgetTheme } from '@/widgets/ios/iosWidgetTheme';
 import { MatchActivity, type MatchActivityProps } from '@/widgets/ios/MatchActivity';
 import { LIVE_ACTIVITY_NAME } from '@/widgets/widgetNames';
+import { createAlertScheduler } from './createAlertScheduler';
 
 async function endActivities(activities: readonly LiveActivity<MatchActivityProps>[]): Promise<void> {
   await Promise.all(activities.map((activity) => activity.end('immediate')));

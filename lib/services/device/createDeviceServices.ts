@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '@/lib/services/Services';
 import { createDeviceExporter } from './createDeviceExporter';
 import { createDeviceNotifier } from './createDeviceNotifier';
 import { createDeviceWeatherServices } from './createDeviceWeatherServices';
 import { createDeviceWidgetBridge } from './createDeviceWidgetBridge';
 import { createStubAdSlot } from './createStubAdSlot';
 import { createStubBilling } from './createStubBilling';
-import type { Services } from '@/lib/services/Services';
 
 export function createDeviceServices(): Services {
   return {
