@@ -5,10 +5,10 @@ import { writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs, promisify } from 'node:util';
-import { buildSizeTables } from './tables/buildSizeTables';
-import { listTableSizes } from './tables/listTableSizes';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { getTableKey, type StoredTables } from '@/lib/scheduling/tableFormat';
+import { buildSizeTables } from './tables/buildSizeTables';
+import { listTableSizes } from './tables/listTableSizes';
 
 const OUTPUT_PATH = join(__dirname, '..', 'lib', 'scheduling', 'tables.json');
 

@@ -1,3 +1,9 @@
+import { listIndexes } from '@/lib/scheduling/arrays';
+import { findPerfectRoundCount } from '@/lib/scheduling/isPerfectRoundRobin';
+import { createRandom, pickInteger, shuffleItems, type Random } from '@/lib/scheduling/random';
+import { MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
+import { encodeTable, type TableSize } from '@/lib/scheduling/tableFormat';
+import type { PlannedRound } from '@/lib/scheduling/types';
 import { constructWhistDesign } from './constructWhistDesign';
 import { createPlainRequest } from './createPlainRequest';
 import { findBrokenRules } from './findBrokenRules';
@@ -5,12 +11,6 @@ import { measurePrefixQualities } from './measureQuality';
 import { listRoundPlayers, relabelPlayers } from './relabelPlayers';
 import { runSearch } from './runSearch';
 import { scoreQuality, scoreTable } from './scoreTable';
-import { listIndexes } from '@/lib/scheduling/arrays';
-import { findPerfectRoundCount } from '@/lib/scheduling/isPerfectRoundRobin';
-import { createRandom, pickInteger, shuffleItems, type Random } from '@/lib/scheduling/random';
-import { MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
-import { encodeTable, type TableSize } from '@/lib/scheduling/tableFormat';
-import type { PlannedRound } from '@/lib/scheduling/types';
 
 const SHARED_SETTINGS = { lookaheadSize: 0, startTemperature: 2 };
 const ONE_COURT_EFFORT = {

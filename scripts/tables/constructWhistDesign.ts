@@ -1,9 +1,9 @@
-import { measureQuality } from './measureQuality';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { shuffleItems, type Random } from '@/lib/scheduling/random';
 import { toPlannedRound } from '@/lib/scheduling/rounds';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
+import { measureQuality } from './measureQuality';
 
 /** Adds two elements of the group of the given order: Z3 × Z3 for 9, which has no cyclic design. */
 function addInGroup(a: number, b: number, order: number): number {

@@ -1,8 +1,8 @@
-import { getPlayersKey } from './measureQuality';
 import { countCombinations, listIndexes, sumBy } from '@/lib/scheduling/arrays';
 import { isSplitSize, PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedMatch, PlannedRound } from '@/lib/scheduling/types';
+import { getPlayersKey } from './measureQuality';
 
 /** The two groups of four at 8 players on 1 court have 3 matches each. */
 const ROUNDS_PER_GROUPING = 6;

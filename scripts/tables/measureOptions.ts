@@ -1,6 +1,6 @@
-import { getPlayersKey } from './measureQuality';
 import { sumBy } from '@/lib/scheduling/arrays';
 import type { Gender, PlannedRound, Team } from '@/lib/scheduling/types';
+import { getPlayersKey } from './measureQuality';
 
 export function listTeams(rounds: readonly PlannedRound[]): Team[] {
   return rounds.flatMap(({ matches }) => matches.flat());

@@ -1,10 +1,10 @@
-import { listConsecutiveResters } from './findBrokenRules';
-import { countUnmetPairs, measureRestUnevenness, type Quality } from './measureQuality';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { isPerfectRoundRobin } from '@/lib/scheduling/isPerfectRoundRobin';
 import { FINAL_COST_WEIGHT } from '@/lib/scheduling/search/costs';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
+import { listConsecutiveResters } from './findBrokenRules';
+import { countUnmetPairs, measureRestUnevenness, type Quality } from './measureQuality';
 
 /** Small enough to decide only between tables of about equal cost. */
 const REST_UNEVENNESS_WEIGHT = 0.02;

@@ -1,11 +1,11 @@
+import type { History } from '@/lib/scheduling/history';
+import type { MatchTerm } from '@/lib/scheduling/search/lineup';
+import type { ScheduleRequest } from '@/lib/scheduling/types';
 import { createFixedPairTerm } from './createFixedPairTerm';
 import { createLevelTerm } from './createLevelTerm';
 import { createMixedDoublesTerm } from './createMixedDoublesTerm';
 import { createMixingTerm } from './createMixingTerm';
 import { createSeparatedPairTerm } from './createSeparatedPairTerm';
-import type { History } from '@/lib/scheduling/history';
-import type { MatchTerm } from '@/lib/scheduling/search/lineup';
-import type { ScheduleRequest } from '@/lib/scheduling/types';
 
 /** Returns one term for each option that request uses. */
 export function createOptionTerms(request: ScheduleRequest, history: History): MatchTerm[] {

@@ -1,3 +1,4 @@
+import type { Random } from '@/lib/scheduling/random';
 import type { CostModel } from './costModel';
 import { toggleLineup, type Lineup } from './lineup';
 import { proposeRestTrade } from './proposeRestTrade';
@@ -5,7 +6,6 @@ import type { SearchSettings } from './settings';
 import { swapOnCourt } from './swapOnCourt';
 import { drawMaxIncrease, getTemperature } from './temperature';
 import { tryRestTrade } from './tryRestTrade';
-import type { Random } from '@/lib/scheduling/random';
 
 /** Rests stay as drafted for this share of a run, so that no rest rule gives way to the random first teams. */
 const WARM_UP_SHARE = 0.1;

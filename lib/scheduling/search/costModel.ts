@@ -1,12 +1,12 @@
-import { FINAL_COST_WEIGHT } from './costs';
-import { createPairingTerm } from './createPairingTerm';
-import { createRestTerm } from './createRestTerm';
-import type { Lineup, MatchTerm, RestTerm } from './lineup';
 import { listIndexes, sumBy } from '@/lib/scheduling/arrays';
 import type { History } from '@/lib/scheduling/history';
 import { createOptionTerms } from '@/lib/scheduling/options/createOptionTerms';
 import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { ScheduleRequest } from '@/lib/scheduling/types';
+import { FINAL_COST_WEIGHT } from './costs';
+import { createPairingTerm } from './createPairingTerm';
+import { createRestTerm } from './createRestTerm';
+import type { Lineup, MatchTerm, RestTerm } from './lineup';
 
 /** The objective, and the history that its terms read. No term reads its own round from the history. */
 export type CostModel = {

@@ -1,6 +1,3 @@
-import { computeRestOffsets, listArrivals } from './arrivals';
-import { chooseResters, type RestCandidate } from './chooseResters';
-import type { Lineup } from './lineup';
 import { findOpeningPlayers } from '@/lib/scheduling/findOpeningPlayers';
 import type { History } from '@/lib/scheduling/history';
 import { interleaveGenders } from '@/lib/scheduling/options/interleaveGenders';
@@ -9,6 +6,9 @@ import { listAvailablePlayers } from '@/lib/scheduling/rounds';
 import { countRounds, getAdjacentRounds, getRoundsAfter } from '@/lib/scheduling/roundSet';
 import { isSplitSize, PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { OpenRound, ScheduleRequest } from '@/lib/scheduling/types';
+import { computeRestOffsets, listArrivals } from './arrivals';
+import { chooseResters, type RestCandidate } from './chooseResters';
+import type { Lineup } from './lineup';
 
 /** Returns a lineup with fair rests and random teams. History must hold every round before roundIndex. */
 export type Drafter = (round: OpenRound, roundIndex: number) => Lineup;

@@ -1,7 +1,7 @@
-import { PAIRING_COSTS, PENALTIES } from './costs';
-import type { MatchTerm } from './lineup';
 import { findGroupRounds, findMatchRounds, type History } from '@/lib/scheduling/history';
 import { createRoundWeigher, getAdjacentRounds } from '@/lib/scheduling/roundSet';
+import { PAIRING_COSTS, PENALTIES } from './costs';
+import type { MatchTerm } from './lineup';
 
 /**
  * Returns the term for the pairing cost and the two hard constraints of a match in roundIndex. It compares

@@ -1,5 +1,3 @@
-import { PENALTIES } from './costs';
-import type { Lineup, RestTerm } from './lineup';
 import type { History } from '@/lib/scheduling/history';
 import {
   countRounds,
@@ -11,6 +9,8 @@ import {
   getRoundsBefore,
   type RoundSet,
 } from '@/lib/scheduling/roundSet';
+import { PENALTIES } from './costs';
+import type { Lineup, RestTerm } from './lineup';
 
 /** Replaces PENALTIES.consecutiveRest when the two groups are mixed. */
 const MIXING_REST_COST = 8;

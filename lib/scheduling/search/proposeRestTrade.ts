@@ -1,7 +1,7 @@
-import { getTeammateSlot, type Lineup } from './lineup';
 import type { History } from '@/lib/scheduling/history';
 import { pickInteger, type Random } from '@/lib/scheduling/random';
 import { countRounds, getRoundsBefore, hasRound } from '@/lib/scheduling/roundSet';
+import { getTeammateSlot, type Lineup } from './lineup';
 
 /** The exchange of a player on court with a resting player. */
 export type RestSwap = { lineup: Lineup; courtSlot: number; restSlot: number };

@@ -1,11 +1,11 @@
+import type { Random } from '@/lib/scheduling/random';
+import type { OpenRound } from '@/lib/scheduling/types';
 import { annealBlock } from './annealBlock';
 import { measureMatches, measureRests, type CostModel } from './costModel';
 import { FINAL_COST_WEIGHT, PENALTIES } from './costs';
 import type { Drafter } from './createDrafter';
 import { toggleLineup, type Lineup } from './lineup';
 import type { SearchSettings } from './settings';
-import type { Random } from '@/lib/scheduling/random';
-import type { OpenRound } from '@/lib/scheduling/types';
 
 /** The lowest cost of a broken rule: the mildest rule at the lowest round weight. */
 const MIN_RULE_PENALTY = PENALTIES.consecutiveRest * FINAL_COST_WEIGHT;

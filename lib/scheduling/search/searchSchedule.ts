@@ -1,12 +1,12 @@
+import { createHistory, toggleRound } from '@/lib/scheduling/history';
+import type { Random } from '@/lib/scheduling/random';
+import { toPlannedRound } from '@/lib/scheduling/rounds';
+import type { PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
 import { createCostModel } from './costModel';
 import { createDrafter } from './createDrafter';
 import { toggleLineup } from './lineup';
 import { searchBlock, type IndexedRound } from './searchBlock';
 import { getPhoneSettings } from './settings';
-import { createHistory, toggleRound } from '@/lib/scheduling/history';
-import type { Random } from '@/lib/scheduling/random';
-import { toPlannedRound } from '@/lib/scheduling/rounds';
-import type { PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
 
 /** Fills the open rounds of request, block by block. After each sweep, yields the share that is filled. */
 export function* searchSchedule(

@@ -29,6 +29,13 @@ const ONE_COURT_SETTINGS: SearchSettings = {
   startTemperature: 2,
 };
 
+/** Fixed pairs leave even fewer arrangements, and often make a rule unattainable whatever the run count. */
+const ONE_COURT_FIXED_PAIR_SETTINGS: SearchSettings = {
+  ...ONE_COURT_SETTINGS,
+  maxRunCount: 10,
+  sweepCount: 6,
+};
+
 const MULTIPLE_COURT_SETTINGS: SearchSettings = {
   blockSize: 2,
   lookaheadSize: 0,
@@ -57,7 +64,9 @@ const MIXED_DOUBLES_SETTINGS: SearchSettings = {
 
 /** Returns settings that make at most 2,000 attempts per open round of request. */
 export function getPhoneSettings({ rounds, fixedPairs, genders }: ScheduleRequest): SearchSettings {
-  if (rounds.every((round) => round.kind === 'fixed' || round.courtCount === 1)) return ONE_COURT_SETTINGS;
+  if (rounds.every((round) => round.kind === 'fixed' || round.courtCount === 1)) {
+    return fixedPairs?.length ? ONE_COURT_FIXED_PAIR_SETTINGS : ONE_COURT_SETTINGS;
+  }
   if (fixedPairs?.length) return FIXED_PAIR_SETTINGS;
   return genders?.some((gender) => gender !== null) ? MIXED_DOUBLES_SETTINGS : MULTIPLE_COURT_SETTINGS;
 }

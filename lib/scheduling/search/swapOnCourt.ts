@@ -1,9 +1,9 @@
-import type { CostModel } from './costModel';
-import { getMatchSlot, getTeammateSlot, toggleMatchAt, type Lineup } from './lineup';
-import { drawMaxIncrease } from './temperature';
 import { swapItems } from '@/lib/scheduling/arrays';
 import { pickInteger, type Random } from '@/lib/scheduling/random';
 import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
+import type { CostModel } from './costModel';
+import { getMatchSlot, getTeammateSlot, toggleMatchAt, type Lineup } from './lineup';
+import { drawMaxIncrease } from './temperature';
 
 /** One in this many swaps between two courts moves whole teams, which keeps the partnerships. */
 const TEAM_SWAP_INTERVAL = 5;

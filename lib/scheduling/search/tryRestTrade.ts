@@ -1,8 +1,8 @@
+import { swapItems } from '@/lib/scheduling/arrays';
+import { toggleRest, type History } from '@/lib/scheduling/history';
 import type { CostModel } from './costModel';
 import { getMatchSlot, toggleMatchAt } from './lineup';
 import type { RestSwap } from './proposeRestTrade';
-import { swapItems } from '@/lib/scheduling/arrays';
-import { toggleRest, type History } from '@/lib/scheduling/history';
 
 /** Applies swaps when they raise the cost by at most maxIncrease. Returns the change in cost, 0 on rejection. */
 export function tryRestTrade(swaps: readonly RestSwap[], model: CostModel, maxIncrease: number): number {

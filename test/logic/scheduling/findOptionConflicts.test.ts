@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { createFixedPairs } from './helpers';
 import {
   findOptionConflicts,
   type ConflictQuery,
   type OptionConflict,
 } from '@/lib/scheduling/findOptionConflicts';
+import { createFixedPairs } from './helpers';
 
 test.each<[string, Partial<ConflictQuery>, OptionConflict[]]>([
   ['no options', {}, []],

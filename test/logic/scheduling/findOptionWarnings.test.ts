@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createFixedPairs, getSeededRuns, seedArbitrary, sizeArbitrary } from './helpers';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { findOptionWarnings } from '@/lib/scheduling/findOptionWarnings';
 import { createPlainRequest } from '@/scripts/tables/createPlainRequest';
@@ -10,6 +9,7 @@ import {
   measureRestSpread,
 } from '@/scripts/tables/findBrokenRules';
 import { runSearch } from '@/scripts/tables/runSearch';
+import { createFixedPairs, getSeededRuns, seedArbitrary, sizeArbitrary } from './helpers';
 
 function listWarningKinds(
   playerCount: number,

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createRound } from './helpers';
 import { findRelaxations } from '@/lib/scheduling/findRelaxations';
+import { createRound } from './helpers';
 
 test('the same four players in other teams are no relaxation', () => {
   expect(findRelaxations([createRound([0, 1, 2, 3]), createRound([0, 2, 1, 3])], [])).toEqual([[[]], [[]]]);

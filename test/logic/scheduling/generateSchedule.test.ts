@@ -1,5 +1,11 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { listIndexes } from '@/lib/scheduling/arrays';
+import { generateSchedule } from '@/lib/scheduling/generateSchedule';
+import type { ScheduleRequest } from '@/lib/scheduling/types';
+import { createPlainRequest } from '@/scripts/tables/createPlainRequest';
+import { findBrokenRules } from '@/scripts/tables/findBrokenRules';
+import { listRoundPlayers } from '@/scripts/tables/relabelPlayers';
 import {
   createRequest,
   createRound,
@@ -8,12 +14,6 @@ import {
   seedArbitrary,
   sizeArbitrary,
 } from './helpers';
-import { listIndexes } from '@/lib/scheduling/arrays';
-import { generateSchedule } from '@/lib/scheduling/generateSchedule';
-import type { ScheduleRequest } from '@/lib/scheduling/types';
-import { createPlainRequest } from '@/scripts/tables/createPlainRequest';
-import { findBrokenRules } from '@/scripts/tables/findBrokenRules';
-import { listRoundPlayers } from '@/scripts/tables/relabelPlayers';
 
 const SEARCHED: Partial<ScheduleRequest> = { separatedPairs: [[0, 4]] };
 const SOURCES = [

@@ -1,13 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  createFixedPairs,
-  createRequest,
-  getSeededRuns,
-  replanRounds,
-  seedArbitrary,
-  sizeArbitrary,
-} from './helpers';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { findRelaxations } from '@/lib/scheduling/findRelaxations';
 import { generateSchedule } from '@/lib/scheduling/generateSchedule';
@@ -23,6 +15,14 @@ import {
   listTeams,
   measureLevelGap,
 } from '@/scripts/tables/measureOptions';
+import {
+  createFixedPairs,
+  createRequest,
+  getSeededRuns,
+  replanRounds,
+  seedArbitrary,
+  sizeArbitrary,
+} from './helpers';
 
 function expectPairsTogether(rounds: readonly PlannedRound[], pairs: readonly Team[]): void {
   for (const round of rounds) {

@@ -1,13 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  createRequest,
-  createRound,
-  getSeededRuns,
-  replanRounds,
-  seedArbitrary,
-  type Change,
-} from './helpers';
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { findRelaxations } from '@/lib/scheduling/findRelaxations';
 import { generateSchedule } from '@/lib/scheduling/generateSchedule';
@@ -16,6 +8,14 @@ import type { PlannedRound } from '@/lib/scheduling/types';
 import { countRests, listConsecutiveResters, measureRestSpread } from '@/scripts/tables/findBrokenRules';
 import { getPlayersKey } from '@/scripts/tables/measureQuality';
 import { listRoundPlayers } from '@/scripts/tables/relabelPlayers';
+import {
+  createRequest,
+  createRound,
+  getSeededRuns,
+  replanRounds,
+  seedArbitrary,
+  type Change,
+} from './helpers';
 
 test.each(listIndexes(5))(
   'a late player plays at once and stays within one rest of everyone (seed %i)',

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createRequest, getSeededRuns, roundCountArbitrary, seedArbitrary, sizeArbitrary } from './helpers';
 import { listIndexes, sumBy } from '@/lib/scheduling/arrays';
 import { getPhoneSettings } from '@/lib/scheduling/search/settings';
 import { isSplitSize } from '@/lib/scheduling/sizes';
@@ -12,6 +11,7 @@ import { listTableSizes } from '@/scripts/tables/listTableSizes';
 import { createGenders } from '@/scripts/tables/measureOptions';
 import { countUnmetPairs, measureQuality, measureRestUnevenness } from '@/scripts/tables/measureQuality';
 import { runSearch } from '@/scripts/tables/runSearch';
+import { createRequest, getSeededRuns, roundCountArbitrary, seedArbitrary, sizeArbitrary } from './helpers';
 
 test('the search meets every rule without a table', () => {
   fc.assert(
@@ -62,6 +62,7 @@ test('with mixGroups, the search lets all 8 players meet', () => {
 
 test.each([
   createRequest([6, 1, 30]),
+  createRequest([6, 1, 30], { fixedPairs: [[0, 1]] }),
   createRequest([12, 3, 30]),
   createRequest([12, 3, 30], { fixedPairs: [[0, 1]] }),
   createRequest([12, 3, 30], { genders: createGenders(6, 6) }),

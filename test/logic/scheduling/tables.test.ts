@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { createRound } from './helpers';
 import { listIndexes, sumBy } from '@/lib/scheduling/arrays';
 import { findTableSchedule } from '@/lib/scheduling/findTableSchedule';
 import { findPerfectRoundCount, isPerfectRoundRobin } from '@/lib/scheduling/isPerfectRoundRobin';
@@ -13,6 +12,7 @@ import { createPlainRequest, type PlainSize } from '@/scripts/tables/createPlain
 import { findBrokenRules, listConsecutiveResters } from '@/scripts/tables/findBrokenRules';
 import { listTableSizes } from '@/scripts/tables/listTableSizes';
 import { countUnmetPairs, measureQuality } from '@/scripts/tables/measureQuality';
+import { createRound } from './helpers';
 
 const ROUND_COUNTS = listIndexes(MAX_ROUND_COUNT).map((index) => index + 1);
 
