@@ -79,8 +79,8 @@ export const scheduleScreenshots: Screenshot[] = [
     scenario: 'largest-schedule',
     prepare: async ({ page, t, press }) => {
       await press(t('players.title'));
-      const devTools = await page.context().newCDPSession(page);
-      await devTools.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+      // A desktop finishes the search too soon to show progress. A fast clock makes it yield at every step.
+      await page.evaluate('{ let time = performance.now(); performance.now = () => (time += 20); }');
       await page.getByLabel(t('players.leaveLabel', { name: 'Aiko' })).click();
       await page.getByText(t('schedule.planning')).waitFor();
     },
