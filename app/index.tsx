@@ -9,6 +9,7 @@ import { NoScheduleCard } from '@/components/home/NoScheduleCard';
 import { AdBanner } from '@/components/premium/AdBanner';
 import { StorageNotice } from '@/components/shell/StorageNotice';
 import { Screen } from '@/components/ui/Screen';
+import { WhileFocused } from '@/components/ui/WhileFocused';
 import { spacing } from '@/lib/theme/tokens';
 import { useScheduleStore } from '@/store/useScheduleStore';
 
@@ -33,7 +34,9 @@ export default function HomeRoute(): ReactElement {
         </ScrollView>
         <AdBanner />
       </Screen>
-      {selection && <ScheduleActionsSheet {...selection} onClose={() => setSelection(undefined)} />}
+      <WhileFocused>
+        {selection && <ScheduleActionsSheet {...selection} onClose={() => setSelection(undefined)} />}
+      </WhileFocused>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { NextBar } from '@/components/setup/NextBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { WhileFocused } from '@/components/ui/WhileFocused';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { listAttendees, searchMembers } from '@/lib/roster/members';
 import { normalizeName } from '@/lib/roster/names';
@@ -64,7 +65,7 @@ export function RosterScreen(): ReactElement {
     return (
       <>
         <ReorderScreen onDone={() => setIsReordering(false)} />
-        {discardSheet}
+        <WhileFocused>{discardSheet}</WhileFocused>
       </>
     );
   }
@@ -118,14 +119,16 @@ export function RosterScreen(): ReactElement {
         />
         <AdBanner />
       </Screen>
-      {input.isPreviewOpen && (
-        <ImportSheet text={input.text} onImport={input.importList} onClose={input.closePreview} />
-      )}
-      {editedMember && <EditMemberSheet member={editedMember} onClose={() => setEditedMember(undefined)} />}
-      {isMenuOpen && (
-        <RosterMenuSheet onReorder={() => setIsReordering(true)} onClose={() => setIsMenuOpen(false)} />
-      )}
-      {discardSheet}
+      <WhileFocused>
+        {input.isPreviewOpen && (
+          <ImportSheet text={input.text} onImport={input.importList} onClose={input.closePreview} />
+        )}
+        {editedMember && <EditMemberSheet member={editedMember} onClose={() => setEditedMember(undefined)} />}
+        {isMenuOpen && (
+          <RosterMenuSheet onReorder={() => setIsReordering(true)} onClose={() => setIsMenuOpen(false)} />
+        )}
+        {discardSheet}
+      </WhileFocused>
     </>
   );
 }

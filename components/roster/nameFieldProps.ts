@@ -1,11 +1,10 @@
-import { Platform, type TextInputProps } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { properNounProps } from '@/components/ui/properNounProps';
 
 export const nameFieldProps: TextInputProps = {
+  ...properNounProps,
   submitBehavior: 'submit',
   returnKeyType: 'done',
   autoCapitalize: 'words',
   autoComplete: 'off',
-  spellCheck: false,
-  // iOS would correct a name to a dictionary word. On Android, false also turns off the suggestion strip.
-  autoCorrect: Platform.select({ ios: false }),
 };

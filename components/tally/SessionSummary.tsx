@@ -9,7 +9,7 @@ import { formatDate } from '@/lib/format/formatDate';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { countPlayingMinutes } from '@/lib/session/countPlayingMinutes';
 import { getStandings } from '@/lib/session/getStandings';
-import { getTally } from '@/lib/session/getTally';
+import { countParticipants } from '@/lib/session/getTally';
 import { getProgress } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
@@ -41,7 +41,7 @@ export function SessionSummary({ schedule }: SessionSummaryProps): ReactElement 
       </View>
       <View style={styles.statistics}>
         <Statistic value={String(doneCount)} label={t('tally.matchUnit', { count: doneCount })} />
-        <Statistic value={String(getTally(schedule).length)} label={t('tally.playerUnit')} />
+        <Statistic value={String(countParticipants(schedule))} label={t('tally.playerUnit')} />
         <Statistic value={String(minuteCount)} label={t('tally.minuteUnit', { count: minuteCount })} />
       </View>
       {schedule.keepScores && (

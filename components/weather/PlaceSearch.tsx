@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { properNounProps } from '@/components/ui/properNounProps';
 import { TextField } from '@/components/ui/TextField';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { loadCityList } from '@/lib/weather/loadCityList';
@@ -37,7 +38,7 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactElem
         onChangeText={setText}
         onSubmitEditing={selectOnlyOption}
         isInvalid={result?.problem !== undefined && result.problem !== 'incomplete'}
-        autoCorrect={false}
+        {...properNounProps}
         clearButtonMode="while-editing"
         returnKeyType="search"
       />

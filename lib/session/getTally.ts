@@ -40,6 +40,11 @@ export function getTally({ players, rounds }: Schedule): PlayerTally[] {
     .filter(({ games, rests }) => games.planned + rests.planned > 0);
 }
 
+/** Returns the number of players who are present in at least one round. */
+export function countParticipants(schedule: Schedule): number {
+  return getTally(schedule).length;
+}
+
 /** Returns each maximal run of consecutive activities of kind. */
 export function listActivityRanges({ activities }: PlayerTally, kind: RoundActivity['kind']): RoundRange[] {
   const ranges: RoundRange[] = [];

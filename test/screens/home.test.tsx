@@ -5,6 +5,7 @@ import { SHORT_NAMES } from '@/dev/sampleNames';
 import { getScheduleValues, type StoredValues } from '@/dev/storedValues';
 import { getStorageKey } from '@/lib/storage/storageKeys';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { buildSchedule } from '@/test/support/buildSchedule';
 import { launchApp, restartApp } from '@/test/support/launchApp';
 import { getControl, press } from '@/test/support/userActions';
 
@@ -73,6 +74,15 @@ describe('Home', () => {
     const createdAt = dayjs().subtract(dayCount, 'day').valueOf();
     await launchApp({ stored: getScheduleValues(await createSampleSchedule({ createdAt })) });
     expect(screen.getByText(`${label} · 10 players`)).toBeOnTheScreen();
+  });
+
+  test.each([
+    { state: 'finished', lastRound: 'AC-BD done', playerCount: 5 },
+    { state: 'unfinished', lastRound: 'AC-BD', playerCount: 4 },
+  ])('a $state schedule that 1 of 5 players left shows $playerCount', async ({ lastRound, playerCount }) => {
+    const schedule = buildSchedule(['AB-CE done | D', lastRound], {}, { E: { hasLeft: true } });
+    await launchApp({ stored: getScheduleValues(schedule) });
+    expect(screen.getByText(new RegExp(` · ${playerCount} players$`))).toBeOnTheScreen();
   });
 
   test('By name shows the member count', async () => {

@@ -8,7 +8,7 @@ import type { AlertPermission } from '@/lib/services/Notifier';
 import { SCHEDULE_URL } from '@/lib/surfaces/links';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
 import { launchApp, restartApp } from '@/test/support/launchApp';
-import { advanceTime, getControl, press } from '@/test/support/userActions';
+import { advanceTime, enterText, getControl, press } from '@/test/support/userActions';
 
 const DENIED_BANNER = /^Alerts are off/;
 
@@ -241,6 +241,20 @@ describe('widget and links', () => {
     const { notifier } = await launchSession({ route });
     await navigate(() => notifier.pressNotification());
     await expectScheduleAboveHome();
+  });
+
+  test('a sheet left open on Home does not hide Schedule from screen readers', async () => {
+    const { notifier } = await launchSession({ route: '/' });
+    await press('Share or delete the current schedule');
+    await navigate(() => notifier.pressNotification());
+    expect(getControl('Start all, round 1')).toBeOnTheScreen();
+  });
+
+  test('unsaved text on Roster does not hide Schedule from screen readers', async () => {
+    const { notifier } = await launchSession({ route: '/roster' });
+    await enterText('Add member', 'Mei');
+    await navigate(() => notifier.pressNotification());
+    expect(getControl('Start all, round 1')).toBeOnTheScreen();
   });
 
   test('a widget link does not stack a second Schedule above Courtside', async () => {

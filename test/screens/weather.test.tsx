@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { WeatherButton } from '@/components/weather/WeatherButton';
 import type { WeatherSimulation } from '@/dev/devWeatherServices';
 import { createSampleWeather, SAMPLE_PLACE } from '@/dev/sampleForecast';
@@ -315,6 +315,12 @@ describe('changing the place', () => {
     await enterText(SEARCH_FIELD, '35, 200');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Longitude must be between −180 and 180.');
+  });
+
+  test('the search field keeps the suggestion strip on Android and turns autocorrect off on iOS', async () => {
+    await openWeather({ permission: 'blocked' });
+    const expected = Platform.OS === 'ios' ? false : undefined;
+    expect(screen.getByLabelText(SEARCH_FIELD).props.autoCorrect).toBe(expected);
   });
 
   test('an unknown city suggests what to try', async () => {
