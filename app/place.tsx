@@ -15,12 +15,12 @@ function returnToWeather(): void {
   router.dismissTo('/weather');
 }
 
-export default function PlaceScreen(): ReactElement {
+export default function PlaceRoute(): ReactElement {
   const { t } = useTranslation();
-  const { progress, failure, locate, cancel } = useDeviceLocation(returnToWeather);
+  const { progress, failure, startLocating, cancelLocating } = useDeviceLocation(returnToWeather);
 
   function selectPlace(place: Place): void {
-    cancel();
+    cancelLocating();
     setPlace(place);
     returnToWeather();
   }
@@ -35,10 +35,10 @@ export default function PlaceScreen(): ReactElement {
             title={t('weather.useLocation')}
             description={t(progress ? 'weather.locating' : 'weather.useLocationHint')}
             isDisabled={progress !== undefined}
-            onPress={locate}
+            onPress={startLocating}
           />
         </RowGroup>
-        {failure && <LocationNotice failure={failure} onRetry={locate} />}
+        {failure && <LocationNotice failure={failure} onRetry={startLocating} />}
       </PlaceSearch>
     </Screen>
   );

@@ -11,19 +11,19 @@ import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { formatPlace } from '@/lib/weather/place';
 import { useWeatherStore } from '@/store/useWeatherStore';
 
-export default function WeatherScreen(): ReactElement {
+export default function WeatherRoute(): ReactElement {
   const { t, language } = useTranslation();
   const place = useWeatherStore((state) => state.place);
   const location = useDeviceLocation();
-  const { locate, cancel, failure } = location;
+  const { startLocating, cancelLocating, failure } = location;
   const followsDevice = place?.source !== 'manual';
   const isSearchShown = !place && failure !== undefined;
 
   useFocusEffect(
     useCallback(() => {
-      if (followsDevice) locate();
-      else cancel();
-    }, [followsDevice, locate, cancel]),
+      if (followsDevice) startLocating();
+      else cancelLocating();
+    }, [followsDevice, startLocating, cancelLocating]),
   );
 
   return (
@@ -35,7 +35,11 @@ export default function WeatherScreen(): ReactElement {
       }
     >
       {place && followsDevice && failure && (
-        <LocationNotice failure={failure} lastPlaceName={formatPlace(place, language)} onRetry={locate} />
+        <LocationNotice
+          failure={failure}
+          lastPlaceName={formatPlace(place, language)}
+          onRetry={startLocating}
+        />
       )}
       {place ? <PlaceForecast place={place} /> : <FirstPlacePrompt location={location} />}
     </Screen>

@@ -21,7 +21,7 @@ export type WeatherSimulation = {
 export type SimulatedWeatherServices = WeatherServices & {
   /** The query parameters of each request. */
   requests: Record<string, unknown>[];
-  simulate: (changes: Partial<WeatherSimulation>) => void;
+  updateSimulation: (changes: Partial<WeatherSimulation>) => void;
 };
 
 const DEFAULT_SIMULATION: WeatherSimulation = {
@@ -37,7 +37,7 @@ const DEFAULT_SIMULATION: WeatherSimulation = {
   forecast: {},
 };
 
-function waitFor(delayMs: number): Promise<void> {
+function waitForDelay(delayMs: number): Promise<void> {
   return new Promise((resolve) => {
     if (delayMs !== Infinity) setTimeout(resolve, delayMs);
   });
@@ -53,7 +53,7 @@ export function createDevWeatherServices(options: Partial<WeatherSimulation> = {
     requests.push(config.params);
     const { responseDelayMs, responseStatus: status, forecast } = simulation;
     const timeoutMs = config.timeout || Infinity;
-    await waitFor(Math.min(responseDelayMs, timeoutMs));
+    await waitForDelay(Math.min(responseDelayMs, timeoutMs));
     if (responseDelayMs > timeoutMs) throw new AxiosError(`timeout of ${timeoutMs}ms`, AxiosError.ETIMEDOUT);
     const response = { status, statusText: '', headers: {}, config, data: undefined };
     if (status !== 200) throw new AxiosError(`status ${status}`, undefined, config, undefined, response);
@@ -65,13 +65,13 @@ export function createDevWeatherServices(options: Partial<WeatherSimulation> = {
     locator: {
       getPermission: async () => simulation.permission,
       async requestPermission() {
-        await waitFor(simulation.promptDelayMs);
+        await waitForDelay(simulation.promptDelayMs);
         if (simulation.permission === 'askable') simulation.permission = simulation.promptResult;
         return simulation.permission;
       },
       isEnabled: async () => simulation.isLocationEnabled,
       async getPosition() {
-        await waitFor(simulation.positionDelayMs);
+        await waitForDelay(simulation.positionDelayMs);
         return simulation.position;
       },
     },
@@ -83,7 +83,7 @@ export function createDevWeatherServices(options: Partial<WeatherSimulation> = {
       },
     },
     requests,
-    simulate(changes) {
+    updateSimulation(changes) {
       Object.assign(simulation, changes);
       if ('isOnline' in changes) listeners.forEach((listener) => listener(simulation.isOnline));
     },

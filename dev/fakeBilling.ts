@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
+import { DAY_MS } from '@/lib/durations';
 import type { Entitlement, Plan } from '@/lib/premium/types';
 import type { Billing } from '@/lib/services/Billing';
 
 export const BILLING_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
-export const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60_000;
+export const SUBSCRIPTION_DURATION_MS = 30 * DAY_MS;
 const SLOW_RESPONSE_MS = 2000;
 
 const PLAN: Plan = {

@@ -1,12 +1,13 @@
+import { MINUTE_MS } from '@/lib/durations';
 import type { Roster } from '@/lib/roster/types';
 import { createSchedule } from '@/lib/session/createSchedule';
 import { listMatches } from '@/lib/session/matches';
 import { endMatches, setScore, startMatches } from '@/lib/session/matchTransitions';
 import { createNumberedPlayer } from '@/lib/session/players';
 import type { PlayerRef, Schedule, ScheduleDraft } from '@/lib/session/types';
+import { DEFAULT_SCHEDULE_OPTIONS } from '@/lib/setup/defaultSetupValues';
 import { SHORT_NAMES } from './sampleNames';
 
-const MINUTE_MS = 60_000;
 const ROUND_INTERVAL_MS = 13 * MINUTE_MS;
 const RUNNING_TIME_MS = 7 * MINUTE_MS + 42_000;
 
@@ -67,14 +68,7 @@ export async function createSampleSchedule(options: SampleOptions = {}): Promise
     players: createSamplePlayers(options),
     courtCount: 2,
     roundCount: 10,
-    timerMinutes: 0,
-    start1234: false,
-    mixGroups: false,
-    fixedPairs: [],
-    separatedPairs: [],
-    mixedDoubles: false,
-    balanceLevels: false,
-    keepScores: false,
+    ...DEFAULT_SCHEDULE_OPTIONS,
     ...settings,
   };
   const schedule = playSampleRounds(await createSchedule(draft, { id, createdAt }, { seed }), doneRoundCount);

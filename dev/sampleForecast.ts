@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/lib/durations';
 import { parseForecastResponse, type ForecastResponse } from '@/lib/weather/parseForecastResponse';
 import { createPlace, type Place } from '@/lib/weather/place';
 import type { WeatherState } from '@/store/useWeatherStore';
@@ -58,7 +59,7 @@ export function createSampleWeather(
   options: SampleForecastOptions = {},
   place: Place = SAMPLE_PLACE,
 ): WeatherState {
-  const fetchedAt = Date.now() - ageMinutes * 60_000;
+  const fetchedAt = Date.now() - ageMinutes * MINUTE_MS;
   const response = createSampleResponse(fetchedAt, options);
   return { place, forecast: parseForecastResponse(response, place.coordinates, fetchedAt) };
 }

@@ -26,15 +26,19 @@ function formatTotalSize(filePaths: Iterable<string>): string {
 
 /** sources are paths from the project root, with a leading slash. */
 function checkSources(platform: Platform, sources: readonly string[]): void {
-  const standIns = sources.filter((source) => /^\/(dev|test)\//.test(source));
-  assert.deepEqual(standIns, [], `The ${platform} bundle holds ${standIns.join(', ')}`);
+  const devSources = sources.filter((source) => /^\/(dev|test)\//.test(source));
+  assert.deepEqual(
+    devSources,
+    [],
+    `The ${platform} bundle contains dev or test sources: ${devSources.join(', ')}`,
+  );
   for (const [widgetPlatform, widgetSources] of Object.entries(WIDGET_SOURCES)) {
     const isExpected = widgetPlatform === platform;
     for (const source of widgetSources) {
       assert.equal(
         sources.includes(source),
         isExpected,
-        `The ${platform} bundle ${isExpected ? 'lacks' : 'holds'} ${source}`,
+        `The ${platform} bundle ${isExpected ? 'does not contain' : 'contains'} ${source}`,
       );
     }
   }
@@ -45,7 +49,11 @@ function checkFonts(platform: Platform, fontNames: readonly string[]): void {
   const unusedNames = fontNames.filter(
     (name) => name !== ICON_FONT_NAME && !typography.includes(`'${name}'`),
   );
-  assert.deepEqual(unusedNames, [], `The ${platform} export ships unused fonts: ${unusedNames.join(', ')}`);
+  assert.deepEqual(
+    unusedNames,
+    [],
+    `The ${platform} export contains unused fonts: ${unusedNames.join(', ')}`,
+  );
 }
 
 runExpo([

@@ -35,7 +35,7 @@ function readPlist(filePath: string): Record<string, unknown> {
 }
 
 function assertFileIncludes(filePath: string, text: string): void {
-  assert(readProjectFile(filePath).includes(text), `${filePath} lacks "${text}"`);
+  assert(readProjectFile(filePath).includes(text), `${filePath} does not contain "${text}"`);
 }
 
 /** Returns the permissions that Gradle merges in from the manifests of the installed packages. */
@@ -69,7 +69,10 @@ async function checkAndroidProject(): Promise<void> {
     application.receiver?.map(({ $ }) => $['android:name']),
     [`.widget.${WIDGET_NAME}`],
   );
-  assert(AndroidConfig.Scheme.hasScheme(URL_SCHEME, manifest), `The manifest lacks scheme "${URL_SCHEME}"`);
+  assert(
+    AndroidConfig.Scheme.hasScheme(URL_SCHEME, manifest),
+    `AndroidManifest.xml does not declare scheme "${URL_SCHEME}"`,
+  );
   assertFileIncludes(`${mainDirectory}/AndroidManifest.xml`, '@drawable/notification_icon');
   assertFileIncludes(`${mainDirectory}/res/values/strings.xml`, '<string name="widget_name">');
   for (const language of LANGUAGES) {
@@ -136,7 +139,7 @@ function checkAutolinking(): void {
   assert(!listLinkedPackages('ios').includes('react-native-notify-kit'), 'iOS links react-native-notify-kit');
   assert(
     listLinkedPackages('android').includes('react-native-notify-kit'),
-    'Android lacks react-native-notify-kit',
+    'Android does not link react-native-notify-kit',
   );
 }
 

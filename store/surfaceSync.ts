@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '@/lib/services/addForegroundListener';
 import type { Services } from '@/lib/services/Services';
 import { SurfaceReconciler, type Surface } from '@/lib/surfaces/SurfaceReconciler';
 import type { SurfaceInput } from '@/lib/surfaces/types';
@@ -45,14 +45,14 @@ export function startSurfaceSync({ notifier, widgetBridge }: Services): () => vo
   activeReconciler = reconciler;
   const unsubscribeFromSchedule = useScheduleStore.subscribe(() => void reconciler.reconcile());
   const unsubscribeFromSettings = useSettingsStore.subscribe(() => void reconciler.reconcile());
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void reconciler.reconcile({ isForced: true });
-  });
+  const unsubscribeFromForeground = addForegroundListener(
+    () => void reconciler.reconcile({ isForced: true }),
+  );
   void reconciler.reconcile();
   return () => {
     unsubscribeFromSchedule();
     unsubscribeFromSettings();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
   };
 }
 

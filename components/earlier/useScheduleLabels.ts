@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useCalendars } from 'expo-localization';
+import { MINUTE_MS } from '@/lib/durations';
 import { formatDate } from '@/lib/format/formatDate';
 import { formatTime } from '@/lib/format/formatTime';
 import { useNow } from '@/lib/hooks/useNow';
@@ -11,7 +12,7 @@ import { isFinished } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 
 /** Midnight in every time zone falls on a multiple of 15 minutes. */
-const DATE_UPDATE_INTERVAL_MS = 15 * 60_000;
+const DATE_UPDATE_INTERVAL_MS = 15 * MINUTE_MS;
 
 type ScheduleLabels = Record<'date' | 'time' | 'players' | 'courts' | 'rounds', string>;
 

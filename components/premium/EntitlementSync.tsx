@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '@/lib/services/addForegroundListener';
 import { useServices } from '@/lib/services/ServicesContext';
 import { refreshEntitlement } from '@/store/useEntitlementStore';
 
@@ -8,10 +8,7 @@ export function EntitlementSync(): null {
   const { billing } = useServices();
   useEffect(() => {
     void refreshEntitlement(billing);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshEntitlement(billing);
-    });
-    return () => subscription.remove();
+    return addForegroundListener(() => void refreshEntitlement(billing));
   }, [billing]);
   return null;
 }

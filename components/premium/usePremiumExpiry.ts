@@ -1,7 +1,6 @@
+import { HOUR_MS } from '@/lib/durations';
 import { useNow } from '@/lib/hooks/useNow';
 import { useEntitlementStore } from '@/store/useEntitlementStore';
-
-const HOUR_MS = 60 * 60_000;
 
 /** Returns expiresAt while premium is active, and undefined otherwise. */
 export function usePremiumExpiry(): number | undefined {

@@ -13,15 +13,15 @@ export function RosterMenuSheet({ onReorder, onClose }: RosterMenuSheetProps): R
   const { t } = useTranslation();
   const memberCount = useRosterStore((roster) => roster.members.length);
   const actions = [
-    { icon: 'checkmark-done', title: t('roster.selectAll'), run: markAllAttending },
-    { icon: 'ellipse-outline', title: t('roster.selectNone'), run: clearAttendance },
-    { icon: 'swap-vertical', title: t('roster.reorder'), run: onReorder },
-    { icon: 'text', title: t('roster.sortByName'), run: sortMembers },
+    { icon: 'checkmark-done', title: t('roster.selectAll'), onSelect: markAllAttending },
+    { icon: 'ellipse-outline', title: t('roster.selectNone'), onSelect: clearAttendance },
+    { icon: 'swap-vertical', title: t('roster.reorder'), onSelect: onReorder },
+    { icon: 'text', title: t('roster.sortByName'), onSelect: sortMembers },
   ] as const;
   return (
     <Sheet title={t('roster.menu')} onClose={onClose}>
       <RowGroup>
-        {actions.map(({ icon, title, run }) => (
+        {actions.map(({ icon, title, onSelect }) => (
           <ActionRow
             key={title}
             icon={icon}
@@ -29,7 +29,7 @@ export function RosterMenuSheet({ onReorder, onClose }: RosterMenuSheetProps): R
             trailingIcon={null}
             onPress={() => {
               onClose();
-              run();
+              onSelect();
             }}
           />
         ))}

@@ -14,13 +14,13 @@ type DiscardGuard = {
 /** Asks before the screen is left, by any way back or through guardAction, while text is not blank. */
 export function useDiscardGuard(text: string, onDiscard: () => void): DiscardGuard {
   const navigation = useNavigation();
-  const [pendingAction, setPendingAction] = useState<{ run: () => void }>();
+  const [pendingAction, setPendingAction] = useState<{ runAction: () => void }>();
   const hasText = text.trim() !== '';
 
   function guardAction(action: () => void): void {
     if (!hasText) return action();
     Keyboard.dismiss();
-    setPendingAction({ run: action });
+    setPendingAction({ runAction: action });
   }
 
   usePreventRemove(hasText, ({ data }) => guardAction(() => navigation.dispatch(data.action)));
@@ -32,7 +32,7 @@ export function useDiscardGuard(text: string, onDiscard: () => void): DiscardGua
       onDiscard={() => {
         setPendingAction(undefined);
         onDiscard();
-        pendingAction.run();
+        pendingAction.runAction();
       }}
     />
   );

@@ -55,7 +55,7 @@ export function useNameInput(): NameInput {
     setIsPreviewOpen(true);
   }
 
-  function submit(submittedText: string): void {
+  function submitNameOrList(submittedText: string): void {
     if (isSingleName(submittedText)) submitName(normalizeName(submittedText));
     else submitList(submittedText);
   }
@@ -65,7 +65,7 @@ export function useNameInput(): NameInput {
       setField({ text, errorMessage: t('roster.listTooLong', { max: MAX_MEMBER_COUNT }) });
     } else if (countLineBreaks(newText) > countLineBreaks(text)) {
       // Return submits without inserting a line break, so a new one comes from a paste.
-      submit(newText);
+      submitNameOrList(newText);
     } else {
       setField({ text: newText });
     }
@@ -93,7 +93,7 @@ export function useNameInput(): NameInput {
     addedMemberId,
     changeText,
     clearText,
-    submitText: () => submit(text),
+    submitText: () => submitNameOrList(text),
     importList,
     closePreview: () => setIsPreviewOpen(false),
   };

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
-import { showToast } from '@/store/useToastStore';
+import { openLink } from '@/store/openLink';
 
 const CREDITS = [
   {
@@ -38,12 +37,6 @@ type CreditsSheetProps = { onClose: () => void };
 
 export function CreditsSheet({ onClose }: CreditsSheetProps): ReactElement {
   const { t } = useTranslation();
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: t('settings.linkFailed', { url }), isError: true }),
-    );
-  }
 
   return (
     <Sheet title={t('settings.credits')} onClose={onClose}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '@/components/ui/Section';
 import { Statistic } from '@/components/ui/Statistic';
+import { formatCountRange } from '@/lib/format/formatCountRange';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { CountRange, DraftSummary } from '@/lib/setup/summarizeDraft';
 import { spacing } from '@/lib/theme/tokens';
@@ -13,7 +14,7 @@ export function DraftStatistics({ summary, isApproximate }: DraftStatisticsProps
   const { games, rests, matchCount, totalMinutes } = summary;
 
   function formatRange({ min, max }: CountRange): string {
-    return `${isApproximate ? '~' : ''}${min === max ? min : `${min}–${max}`}`;
+    return `${isApproximate ? '~' : ''}${formatCountRange([min, max])}`;
   }
 
   function formatTotalTime(): string {

@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
-import { showToast } from '@/store/useToastStore';
+import { openLink } from '@/store/openLink';
 
 type CreditLinkProps = { label: string; url: string };
 
 export function CreditLink({ label, url }: CreditLinkProps): ReactElement {
-  const { t } = useTranslation();
-
-  function openLink(): void {
-    Linking.openURL(url).catch(() => showToast({ message: t('weather.linkFailed', { url }), isError: true }));
-  }
-
   return (
-    <Touchable role="link" aria-label={label} onPress={openLink} style={styles.link}>
+    <Touchable role="link" aria-label={label} onPress={() => openLink(url)} style={styles.link}>
       <Text variant="caption" color="textSecondary" isCentered style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { formatWeekday } from '@/lib/format/formatDate';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
 import type { DailyForecast } from '@/lib/weather/forecast';
@@ -23,7 +23,6 @@ export function DayRow({ day, isToday, weekRange }: DayRowProps): ReactElement {
   const { t, language } = useTranslation();
   const { formatDegrees } = useWeatherFormats();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const date = dayjs(day.date).locale(language);
   const condition = getWeatherCondition(day.weatherCode);
   const chance = day.precipitationPercent === null ? null : `${Math.round(day.precipitationPercent)}%`;
   const low = day.minCelsius === null ? null : formatDegrees(day.minCelsius);
@@ -31,7 +30,7 @@ export function DayRow({ day, isToday, weekRange }: DayRowProps): ReactElement {
   const isRainLikely = (day.precipitationPercent ?? 0) >= MIN_LIKELY_RAIN_PERCENT;
   const temperatureStyle = [styles.temperature, { minWidth: COLUMN_WIDTHS.temperature * fontScale }];
   const summary = t('weather.daySummary', {
-    day: isToday ? t('weather.today') : date.format('dddd'),
+    day: isToday ? t('weather.today') : formatWeekday(day.date, language, 'long'),
     condition: t(`weather.${condition}`),
     chance: chance ?? t('weather.unknown'),
     low: low ?? t('weather.unknown'),
@@ -45,7 +44,7 @@ export function DayRow({ day, isToday, weekRange }: DayRowProps): ReactElement {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.day, { minWidth: COLUMN_WIDTHS.day * fontScale }]}
       >
-        {isToday ? t('weather.today') : date.format('ddd').replace('.', '')}
+        {isToday ? t('weather.today') : formatWeekday(day.date, language, 'short')}
       </Text>
       <ConditionIcon condition={condition} />
       <Text

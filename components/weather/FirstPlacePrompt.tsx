@@ -15,7 +15,7 @@ export function FirstPlacePrompt({ location }: FirstPlacePromptProps): ReactElem
   if (location.failure) {
     return (
       <>
-        <LocationNotice failure={location.failure} onRetry={location.locate} />
+        <LocationNotice failure={location.failure} onRetry={location.startLocating} />
         <PlaceSearch onSelect={setPlace} />
       </>
     );

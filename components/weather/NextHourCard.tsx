@@ -14,10 +14,11 @@ import { useWeatherFormats } from './useWeatherFormats';
 type NextHourCardProps = { forecast: Forecast; now: number; isUpdating: boolean };
 
 export function NextHourCard({ forecast, now, isUpdating }: NextHourCardProps): ReactElement {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const { formatClockTime } = useWeatherFormats();
   const outlook = getRainOutlook(forecast, now);
-  const { headline, time, detail } = describeRainOutlook(outlook, t, (timestamp) =>
+  const { headline, time, detail } = describeRainOutlook(outlook, translator, (timestamp) =>
     formatClockTime(getPlaceTime(forecast, timestamp)),
   );
   const [textBeforeTime, textAfterTime] = time ? headline.split(time) : [headline];

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { MINUTE_MS } from '@/lib/durations';
 import { useNow } from '@/lib/hooks/useNow';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { spacing } from '@/lib/theme/tokens';
@@ -23,10 +24,10 @@ export function PlaceForecast({ place }: PlaceForecastProps): ReactElement {
   const translator = useTranslation();
   const { t } = translator;
   const { formatClockTime } = useWeatherFormats();
-  const now = useNow(60_000);
-  const { forecast, failure, isFetching, retry } = useForecast(place.coordinates, now);
+  const now = useNow(MINUTE_MS);
+  const { forecast, failure, isFetching, retryRequest } = useForecast(place.coordinates, now);
   const days = forecast ? selectUpcomingDays(forecast, now) : [];
-  const retryAction = { label: t('common.retry'), onPress: retry };
+  const retryAction = { label: t('common.retry'), onPress: retryRequest };
   const hasNextHour = forecast !== null && getRainOutlook(forecast, now).kind !== 'unknown';
 
   if (failure && days.length === 0) {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
+import { MINUTE_MS } from '@/lib/durations';
 import { useNow } from '@/lib/hooks/useNow';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { isForecastFresh } from '@/lib/weather/forecast';
@@ -10,7 +11,7 @@ import { selectPlaceForecast, useWeatherStore } from '@/store/useWeatherStore';
 /** Opens Weather, and shows rain when a fresh cache has some in the next hour. It makes no request. */
 export function WeatherButton(): ReactElement {
   const { t } = useTranslation();
-  const now = useNow(60_000);
+  const now = useNow(MINUTE_MS);
   const forecast = useWeatherStore(selectPlaceForecast);
   const isRainExpected =
     forecast !== null && isForecastFresh(forecast, now) && selectNextHourSlots(forecast, now).some(isSlotWet);

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '@/lib/services/addForegroundListener';
 import { useServices } from '@/lib/services/ServicesContext';
 import { locateDevice, type LocationFailure, type LocationProgress } from '@/lib/weather/locateDevice';
 import { setDevicePosition } from '@/store/useWeatherStore';
@@ -8,13 +8,13 @@ import { setDevicePosition } from '@/store/useWeatherStore';
 type LocationStatus = { progress?: LocationProgress; failure?: LocationFailure };
 
 export type DeviceLocation = LocationStatus & {
-  locate: () => void;
+  startLocating: () => void;
   /** Drops the running attempt, and stops retrying when the app returns to the foreground. */
-  cancel: () => void;
+  cancelLocating: () => void;
 };
 
 /**
- * locate makes the device's position the weather place and then calls onLocated, which must be stable.
+ * startLocating makes the device's position the weather place and then calls onLocated, which must be stable.
  * A result that arrives after the screen lost focus is dropped, so it cannot replace a place picked since.
  */
 export function useDeviceLocation(onLocated?: () => void): DeviceLocation {
@@ -22,10 +22,14 @@ export function useDeviceLocation(onLocated?: () => void): DeviceLocation {
   const [status, setStatus] = useState<LocationStatus>({});
   const latestAttemptId = useRef(0);
 
-  const locate = useCallback(() => {
+  const startLocating = useCallback(() => {
     const attemptId = ++latestAttemptId.current;
-    void locateDevice(locator, (progress) => setStatus({ progress })).then((result) => {
-      if (attemptId !== latestAttemptId.current) return;
+    const isLatestAttempt = (): boolean => attemptId === latestAttemptId.current;
+    function reportProgress(progress: LocationProgress): void {
+      if (isLatestAttempt()) setStatus({ progress });
+    }
+    void locateDevice(locator, reportProgress).then((result) => {
+      if (!isLatestAttempt()) return;
       if ('failure' in result) return setStatus(result);
       setDevicePosition(result.position);
       setStatus({});
@@ -33,24 +37,20 @@ export function useDeviceLocation(onLocated?: () => void): DeviceLocation {
     });
   }, [locator, onLocated]);
 
-  const cancel = useCallback(() => {
+  const cancelLocating = useCallback(() => {
     latestAttemptId.current++;
     setStatus({});
   }, []);
 
-  useFocusEffect(useCallback(() => cancel, [cancel]));
+  useFocusEffect(useCallback(() => cancelLocating, [cancelLocating]));
 
   // These two failures are fixed in system settings, so a return to the app tries again.
   const needsSettings = status.failure === 'blocked' || status.failure === 'disabled';
   useFocusEffect(
     useCallback(() => {
-      if (!needsSettings) return;
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') locate();
-      });
-      return () => subscription.remove();
-    }, [needsSettings, locate]),
+      if (needsSettings) return addForegroundListener(startLocating);
+    }, [needsSettings, startLocating]),
   );
 
-  return { ...status, locate, cancel };
+  return { ...status, startLocating, cancelLocating };
 }

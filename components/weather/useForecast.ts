@@ -15,7 +15,7 @@ type ForecastStatus = {
   forecast: Forecast | null;
   failure?: ForecastFailure;
   isFetching: boolean;
-  retry: () => void;
+  retryRequest: () => void;
 };
 
 /** Returns the stored forecast for the current place, at coordinates, and refreshes it when it is stale. */
@@ -48,5 +48,5 @@ export function useForecast(coordinates: Coordinates, now: number): ForecastStat
     });
   }, [connectivity, failure, refetch]);
 
-  return { forecast, failure, isFetching, retry: () => void refetch() };
+  return { forecast, failure, isFetching, retryRequest: () => void refetch() };
 }

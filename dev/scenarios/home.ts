@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSampleRoster, createSampleSchedule, type SampleOptions } from '@/dev/sampleData';
 import { SHORT_NAMES } from '@/dev/sampleNames';
 import { getScheduleValues, type StoredValues } from '@/dev/storedValues';
+import { DAY_MS } from '@/lib/durations';
 import type { KeyValueStorage } from '@/lib/services/KeyValueStorage';
 import { FORMAT_VERSION, getStorageKey } from '@/lib/storage/storageKeys';
 import { MAX_EARLIER_SCHEDULE_COUNT } from '@/store/useScheduleStore';
 import type { Scenario } from './Scenario';
 
-const WEEK_MS = 7 * 24 * 60 * 60_000;
+const WEEK_MS = 7 * DAY_MS;
 
 const EARLIER_SAMPLES: SampleOptions[] = [
   { playerCount: 11, roundCount: 8, doneRoundCount: 8 },

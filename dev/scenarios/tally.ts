@@ -8,7 +8,7 @@ import type { Schedule } from '@/lib/session/types';
 import type { Scenario } from './Scenario';
 
 /** Returns 13 players on 3 courts for 4 rounds, after which three leave, one arrives and 2 courts remain. */
-export async function createChangedSchedule(): Promise<Schedule> {
+async function createChangedSchedule(): Promise<Schedule> {
   const changes: SessionChange[] = [
     { kind: 'removePlayer', key: 'member-1' },
     { kind: 'removePlayer', key: 'member-4' },

@@ -13,3 +13,12 @@ const DATE_FORMATS: Record<Language, { short: string; long: string }> = {
 export function formatDate(timestamp: number, language: Language, length: 'short' | 'long'): string {
   return dayjs(timestamp).locale(language).format(DATE_FORMATS[language][length]);
 }
+
+/** Returns the weekday of date, given as YYYY-MM-DD: "Sun" or "Sunday". */
+export function formatWeekday(date: string, language: Language, length: 'short' | 'long'): string {
+  const weekday = dayjs(date)
+    .locale(language)
+    .format(length === 'short' ? 'ddd' : 'dddd');
+  // The Spanish abbreviations end with a period.
+  return weekday.replace('.', '');
+}

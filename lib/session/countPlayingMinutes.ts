@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@/lib/durations';
 import { listMatches } from './matches';
 import type { Schedule } from './types';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the rounded minutes during which at least one finished match ran. Parallel matches count once. */
 export function countPlayingMinutes(schedule: Schedule): number {

@@ -6,7 +6,7 @@ type RainDescription = { headline: string; time?: string; detail: string };
 
 export function describeRainOutlook(
   outlook: RainOutlook,
-  t: Translator['t'],
+  { t }: Translator,
   formatTimestamp: (timestamp: number) => string,
 ): RainDescription {
   switch (outlook.kind) {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '@/lib/durations';
 import { coordinatesSchema } from './coordinates';
 
-export const SLOT_DURATION_MS = 15 * 60_000;
-const CACHE_LIFETIME_MS = 15 * 60_000;
+export const SLOT_DURATION_MS = 15 * MINUTE_MS;
+const CACHE_LIFETIME_MS = 15 * MINUTE_MS;
 
 /** A null value is unknown. */
 const rainSlotSchema = z.object({ startTime: z.number(), precipitationMm: z.number().nullable() });
@@ -33,5 +34,5 @@ export type Forecast = z.infer<typeof forecastSchema>;
 /** A fetchedAt more than a minute after now, from a clock set back, counts as stale. */
 export function isForecastFresh(forecast: Forecast, now: number): boolean {
   const ageMs = now - forecast.fetchedAt;
-  return ageMs > -60_000 && ageMs < CACHE_LIFETIME_MS;
+  return ageMs > -MINUTE_MS && ageMs < CACHE_LIFETIME_MS;
 }

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { MINUTE_MS } from '@/lib/durations';
 import type { DailyForecast, Forecast } from './forecast';
 
 dayjs.extend(utc);
@@ -20,7 +21,7 @@ export function selectUpcomingDays(forecast: Forecast, now: number): DailyForeca
 }
 
 export function isInDeviceTimeZone({ utcOffsetMs }: Forecast, now: number): boolean {
-  return utcOffsetMs === -new Date(now).getTimezoneOffset() * 60_000;
+  return utcOffsetMs === -new Date(now).getTimezoneOffset() * MINUTE_MS;
 }
 
 /** Returns, for example, "UTC+9" or "UTC−3:30". */

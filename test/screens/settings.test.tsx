@@ -1,18 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { PLACEHOLDER_BANNER_TEXT } from '@/dev/fakeAdSlot';
 import { createFakeBilling, SUBSCRIPTION_DURATION_MS, type FakeBilling } from '@/dev/fakeBilling';
 import { createSampleRoster, createSampleSchedule } from '@/dev/sampleData';
 import { SHORT_NAMES } from '@/dev/sampleNames';
 import { getScheduleValues } from '@/dev/storedValues';
+import { MINUTE_MS } from '@/lib/durations';
 import { formatDate } from '@/lib/format/formatDate';
 import { createStubBilling } from '@/lib/services/device/createStubBilling';
 import { themeColors } from '@/lib/theme/colors';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { launchApp, restartApp } from '@/test/support/launchApp';
+import { returnToForeground } from '@/test/support/returnToForeground';
 import { advanceTime, getControl, press } from '@/test/support/userActions';
-
-const MINUTE_MS = 60_000;
 
 function createServices(billing: FakeBilling) {
   return { ...createFakeServices(), billing };
@@ -80,10 +80,10 @@ describe('the entitlement', () => {
   });
 
   test('is re-checked on a return to the foreground', async () => {
-    const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+    jest.mocked(AppState.addEventListener).mockClear();
     const { billing } = await launchApp();
     billing.store.setState({ expiresAt: Date.now() + SUBSCRIPTION_DURATION_MS });
-    await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+    await returnToForeground();
     expect(queryBanner()).toBeNull();
   });
 
@@ -193,6 +193,14 @@ describe('Settings', () => {
     await press('Retry');
     await restartApp(services, '/settings');
     expect(getControl('Light')).toBeChecked();
+  });
+
+  test('a credit that cannot be opened shows its address', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No browser is installed'));
+    await launchApp({ route: '/settings' });
+    await press('Credits');
+    await press('GeoNames');
+    expect(screen.getByText("Couldn't open https://www.geonames.org/")).toBeOnTheScreen();
   });
 
   test('a credit opens its website', async () => {

@@ -8,6 +8,7 @@ import type { AlertPermission } from '@/lib/services/Notifier';
 import { SCHEDULE_URL } from '@/lib/surfaces/links';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
 import { launchApp, restartApp } from '@/test/support/launchApp';
+import { returnToForeground } from '@/test/support/returnToForeground';
 import { advanceTime, enterText, getControl, press } from '@/test/support/userActions';
 
 const DENIED_BANNER = /^Alerts are off/;
@@ -31,25 +32,19 @@ async function launchSession({
   return launchApp({ route, services, stored: getScheduleValues(schedule) });
 }
 
-async function returnToForeground() {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
-  act(() => listeners.forEach(([, listener]) => listener('active')));
-  await advanceTime(0);
-}
-
-async function navigate(action: () => void) {
+async function runNavigation(action: () => void) {
   act(action);
   await advanceTime(100);
 }
 
 async function openUrl(url: string) {
   const listeners = jest.mocked(Linking.addEventListener).mock.calls;
-  await navigate(() => listeners.forEach(([, listener]) => listener({ url })));
+  await runNavigation(() => listeners.forEach(([, listener]) => listener({ url })));
 }
 
 async function expectScheduleAboveHome() {
   expect(screen).toHavePathname('/schedule');
-  await navigate(() => router.back());
+  await runNavigation(() => router.back());
   expect(screen).toHavePathname('/');
   expect(router.canGoBack()).toBe(false);
 }
@@ -113,6 +108,7 @@ describe('alerts', () => {
 
   test('starting over leaves no alert', async () => {
     const services = await launchSession({ runningCourtIndexes: [0] });
+    expect(listAlertTitles(services)).toHaveLength(1);
     await press('More');
     await press('Regenerate');
     await press('Start over');
@@ -239,27 +235,27 @@ describe('widget and links', () => {
 
   test.each(['/', '/settings', '/schedule'])('a notification opens Schedule from %s', async (route) => {
     const { notifier } = await launchSession({ route });
-    await navigate(() => notifier.pressNotification());
+    await runNavigation(() => notifier.pressNotification());
     await expectScheduleAboveHome();
   });
 
   test('a sheet left open on Home does not hide Schedule from screen readers', async () => {
     const { notifier } = await launchSession({ route: '/' });
     await press('Share or delete the current schedule');
-    await navigate(() => notifier.pressNotification());
+    await runNavigation(() => notifier.pressNotification());
     expect(getControl('Start all, round 1')).toBeOnTheScreen();
   });
 
   test('unsaved text on Roster does not hide Schedule from screen readers', async () => {
     const { notifier } = await launchSession({ route: '/roster' });
     await enterText('Add member', 'Mei');
-    await navigate(() => notifier.pressNotification());
+    await runNavigation(() => notifier.pressNotification());
     expect(getControl('Start all, round 1')).toBeOnTheScreen();
   });
 
   test('a widget link does not stack a second Schedule above Courtside', async () => {
     await launchSession();
-    await navigate(() => router.navigate('/courtside'));
+    await runNavigation(() => router.navigate('/courtside'));
     expect(redirectSystemPath({ path: SCHEDULE_URL, initial: false })).toBeNull();
     await openUrl(SCHEDULE_URL);
     await expectScheduleAboveHome();

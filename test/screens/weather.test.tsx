@@ -1,13 +1,15 @@
 import { act, render, screen } from '@testing-library/react-native';
 import * as Localization from 'expo-localization';
-import { AppState, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { WeatherButton } from '@/components/weather/WeatherButton';
 import type { WeatherSimulation } from '@/dev/devWeatherServices';
 import { createSampleWeather, SAMPLE_PLACE } from '@/dev/sampleForecast';
+import { MINUTE_MS } from '@/lib/durations';
 import { clearStores } from '@/store/clearStores';
 import { useWeatherStore, type WeatherState } from '@/store/useWeatherStore';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { launchApp, restartApp } from '@/test/support/launchApp';
+import { returnToForeground } from '@/test/support/returnToForeground';
 import { advanceTime, enterText, getControl, press } from '@/test/support/userActions';
 
 jest.mock('expo-localization', () => ({
@@ -16,7 +18,6 @@ jest.mock('expo-localization', () => ({
   useLocales: jest.fn(),
 }));
 
-const MINUTE_MS = 60_000;
 /** 10:05 on a Sunday in Yokohama. */
 const START_TIME = Date.parse('2027-01-03T10:05+09:00');
 const JAPAN = { utcOffsetSeconds: 9 * 3600 };
@@ -34,20 +35,10 @@ function setDeviceFormats(temperatureUnit: 'celsius' | 'fahrenheit', uses24hourC
 
 async function openWeather(simulation: Partial<WeatherSimulation> = {}, weather?: WeatherState) {
   const services = createFakeServices();
-  services.weather.simulate({ forecast: JAPAN, ...simulation });
+  services.weather.updateSimulation({ forecast: JAPAN, ...simulation });
   await launchApp({ route: '/weather', services, stored: weather ? { weather } : {} });
   await advanceTime(100);
   return services;
-}
-
-async function returnToApp() {
-  await act(async () => {
-    for (const [eventName, listener] of [...jest.mocked(AppState.addEventListener).mock.calls]) {
-      if (eventName === 'change') listener('active');
-    }
-  });
-  await advanceTime(100);
-  await advanceTime(100);
 }
 
 beforeEach(() => {
@@ -107,7 +98,7 @@ describe('the forecast', () => {
 describe('the cache', () => {
   test('acceptance check 9: offline, an earlier forecast shows with its age after a restart', async () => {
     const services = await openWeather({ forecast: { ...JAPAN, precipitation: [0] } });
-    services.weather.simulate({ isOnline: false, positionDelayMs: Infinity });
+    services.weather.updateSimulation({ isOnline: false, positionDelayMs: Infinity });
     jest.setSystemTime(Date.now() + 42 * MINUTE_MS);
 
     await restartApp(services, '/weather');
@@ -136,7 +127,7 @@ describe('the cache', () => {
   test('the forecast refreshes when the connection returns', async () => {
     const { weather } = await openWeather({ isOnline: false }, createSampleWeather(42));
 
-    act(() => weather.simulate({ isOnline: true }));
+    act(() => weather.updateSimulation({ isOnline: true }));
     await advanceTime(100);
 
     expect(screen.getByText('Updated just now')).toBeOnTheScreen();
@@ -196,7 +187,7 @@ describe('failures', () => {
 
   test('Retry loads the forecast', async () => {
     const { weather } = await openWeather({ responseStatus: 429 }, EMPTY_CACHE);
-    weather.simulate({ responseStatus: 200 });
+    weather.updateSimulation({ responseStatus: 200 });
 
     await press('Retry');
 
@@ -222,7 +213,7 @@ describe('location', () => {
 
   test('Allow asks again after a denial', async () => {
     const { weather } = await openWeather({ promptResult: 'askable' });
-    weather.simulate({ promptResult: 'granted' });
+    weather.updateSimulation({ promptResult: 'granted' });
 
     await press('Allow');
 
@@ -232,9 +223,10 @@ describe('location', () => {
   test('permission granted in system settings is used on return', async () => {
     const { weather } = await openWeather({ permission: 'blocked' });
     await press('Settings');
-    weather.simulate({ permission: 'granted' });
+    weather.updateSimulation({ permission: 'granted' });
 
-    await returnToApp();
+    await returnToForeground();
+    await advanceTime(200);
 
     expect(Linking.openSettings).toHaveBeenCalled();
     expect(getControl('Change place, now Yokohama')).toBeOnTheScreen();
@@ -244,7 +236,8 @@ describe('location', () => {
     await openWeather({ permission: 'blocked' });
     await enterText(SEARCH_FIELD, '35.68, ');
 
-    await returnToApp();
+    await returnToForeground();
+    await advanceTime(200);
 
     expect(screen.getByLabelText(SEARCH_FIELD)).toHaveDisplayValue('35.68, ');
   });

@@ -1,4 +1,5 @@
 import type { Match, PlayerRef, Round, Schedule } from '@/lib/session/types';
+import { DEFAULT_SCHEDULE_OPTIONS } from '@/lib/setup/defaultSetupValues';
 
 const MATCH_PATTERN = /^(\w)(\w)-(\w)(\w)(?: (running|done|(\d+):(\d+)))?$/;
 const MATCH_DURATION_MS = 600_000;
@@ -45,14 +46,7 @@ export function buildSchedule(
     mode: 'name',
     players: [...keys].sort().map((key) => ({ key, label: key, ...playerDetails[key] })),
     courtCount: rounds[rounds.length - 1].matches.length,
-    timerMinutes: 0,
-    start1234: false,
-    mixGroups: false,
-    fixedPairs: [],
-    separatedPairs: [],
-    mixedDoubles: false,
-    balanceLevels: false,
-    keepScores: false,
+    ...DEFAULT_SCHEDULE_OPTIONS,
     rounds,
     ...settings,
   };

@@ -1,6 +1,7 @@
 import { translators } from '@/lib/i18n/translators';
 import { createNumberedPlayer } from '@/lib/session/players';
 import type { Match, Round, Schedule } from '@/lib/session/types';
+import { DEFAULT_SCHEDULE_OPTIONS } from '@/lib/setup/defaultSetupValues';
 import type { SurfaceInput } from '@/lib/surfaces/types';
 
 export const START_TIME = new Date(2030, 0, 6, 14, 5).getTime();
@@ -36,14 +37,8 @@ export function createSurfaceInput(
     mode: 'number',
     players: Array.from({ length: 20 }, (_, index) => createNumberedPlayer(index + 1)),
     courtCount: rounds[0].length,
+    ...DEFAULT_SCHEDULE_OPTIONS,
     timerMinutes: 10,
-    start1234: false,
-    mixGroups: false,
-    fixedPairs: [],
-    separatedPairs: [],
-    mixedDoubles: false,
-    balanceLevels: false,
-    keepScores: false,
     rounds: rounds.map(createRound),
     ...overrides,
   };

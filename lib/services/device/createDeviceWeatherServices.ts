@@ -1,11 +1,12 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import axios from 'axios';
 import * as Location from 'expo-location';
+import { MINUTE_MS } from '@/lib/durations';
 import type { LocationPermission, WeatherServices } from '@/lib/services/WeatherServices';
 import type { Coordinates } from '@/lib/weather/coordinates';
 
 const OPEN_METEO_URL = 'https://api.open-meteo.com';
-const MAX_POSITION_AGE_MS = 5 * 60_000;
+const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 
 function convertPermission({ granted, canAskAgain }: Location.PermissionResponse): LocationPermission {
   if (granted) return 'granted';

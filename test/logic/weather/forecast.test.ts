@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createSampleResponse, type SampleForecastOptions } from '@/dev/sampleForecast';
+import { MINUTE_MS } from '@/lib/durations';
 import { translators } from '@/lib/i18n/translators';
 import { isForecastFresh } from '@/lib/weather/forecast';
 import { formatForecastAge } from '@/lib/weather/formatForecastAge';
@@ -9,7 +10,6 @@ import { getRainOutlook, selectNextHourSlots } from '@/lib/weather/nextHour';
 import { parseForecastResponse } from '@/lib/weather/parseForecastResponse';
 import { formatUtcOffset, getPlaceTime, selectUpcomingDays } from '@/lib/weather/placeTime';
 
-const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const COORDINATES = { latitude: 35.44, longitude: 139.64 };
 const NOW = parseTime('10:05');
