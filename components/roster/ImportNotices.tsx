@@ -12,7 +12,7 @@ type ImportNoticesProps = { plan: ImportPlan; headings: readonly string[] };
 
 export function ImportNotices({ plan, headings }: ImportNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { overlongNames, repeatedNames } = plan;
+  const { overlongNames, repeatedNames, skippedTexts } = plan;
   const existingNames = plan.existingMembers.map((member) => member.name);
 
   function formatNames(allNames: readonly string[]): string {
@@ -49,6 +49,13 @@ export function ImportNotices({ plan, headings }: ImportNoticesProps): ReactElem
       {overlongNames.length > 0 && (
         <Notice
           message={t('roster.importOverlong', { names: formatNames(overlongNames), max: MAX_NAME_LENGTH })}
+        />
+      )}
+      {skippedTexts.length > 0 && (
+        <Notice
+          tone="accent"
+          icon="information-circle"
+          message={t('roster.importSkipped', { names: formatNames(skippedTexts) })}
         />
       )}
     </>

@@ -11,6 +11,8 @@ export type ImportPlan = {
   /** Names that the list has more than once. */
   repeatedNames: string[];
   overlongNames: string[];
+  /** Overlong entries that are unlikely to be names, such as a title or a chat message. */
+  skippedTexts: string[];
 };
 
 export function planImport(entries: readonly ListEntry[], members: readonly Member[]): ImportPlan {
@@ -29,12 +31,14 @@ export function planImport(entries: readonly ListEntry[], members: readonly Memb
     existingMembers: [],
     repeatedNames: [...repeatedNames],
     overlongNames: [],
+    skippedTexts: [],
   };
   for (const [key, entry] of entriesByKey) {
     const member = membersByKey.get(key);
     if (member) plan.existingMembers.push(member);
-    else if (countCharacters(entry.name) > MAX_NAME_LENGTH) plan.overlongNames.push(entry.name);
-    else plan.candidates.push(entry);
+    else if (countCharacters(entry.name) <= MAX_NAME_LENGTH) plan.candidates.push(entry);
+    else if (entry.isLikelyName) plan.overlongNames.push(entry.name);
+    else plan.skippedTexts.push(entry.name);
   }
   return plan;
 }

@@ -153,6 +153,14 @@ describe('pasting a list', () => {
     expect(screen.getByLabelText('Add member')).toHaveDisplayValue(OVERLONG_NAME);
   });
 
+  test('an overlong title is named and does not stay in the field', async () => {
+    await launchRoster([]);
+    await enterText('Add member', 'Sunday doubles at Riverside Park\n1. Mei\n2. Noah');
+    expect(screen.getByText(/^Not read as a name.*Riverside Park$/)).toBeOnTheScreen();
+    await press('Add 2 members');
+    expect(screen.getByLabelText('Add member')).toHaveDisplayValue('');
+  });
+
   test('two columns can be read as full names', async () => {
     await launchRoster([]);
     await enterText('Add member', 'Mei\tChen\nNoah\tKim');

@@ -156,9 +156,13 @@ describe('Setup', () => {
     }
   });
 
-  test('Mix the two groups appears for a split size only, and reaches the schedule', async () => {
+  test('Mix the two groups is hidden unless half of the players rest', async () => {
     await openSetupByNumber(8);
     expect(screen.queryByText('Mix the two groups')).toBeNull();
+  });
+
+  test('Mix the two groups reaches the schedule', async () => {
+    await openSetupByNumber(8);
     await press('1 court');
     await press('Mix the two groups');
     expect((await generateSchedule()).mixGroups).toBe(true);

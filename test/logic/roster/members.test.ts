@@ -67,6 +67,7 @@ test('planImport accounts for every entry', () => {
     existingMembers: [roster.members[1]],
     repeatedNames: ['Mei'],
     overlongNames: [overlongName],
+    skippedTexts: [],
   });
 });
 

@@ -69,12 +69,15 @@ describe('pairs', () => {
 });
 
 describe('summarizeDraft', () => {
-  test('gives the range of games and rests, and the total time', () => {
-    expect(summarizeDraft(createTestDraft(14, { timerMinutes: 12 }))).toMatchObject({
+  test('gives the range of games and rests', () => {
+    expect(summarizeDraft(createTestDraft(14))).toMatchObject({
       games: { min: 8, max: 9 },
       rests: { min: 1, max: 2 },
-      totalMinutes: 120,
     });
+  });
+
+  test('gives the total time', () => {
+    expect(summarizeDraft(createTestDraft(14, { timerMinutes: 12 })).totalMinutes).toBe(120);
   });
 
   test('promises no perfect round robin with a pairing option', () => {
