@@ -8,7 +8,7 @@ export type OptionConflict = {
   players: number[];
 };
 
-export type ConflictQuery = PairingOptions & { playerCount: number; courtCount: number; start1234: boolean };
+export type ConflictQuery = PairingOptions & { playerCount: number; start1234: boolean };
 
 /** Returns the contradictions in the pairing options, each of which blocks generating. */
 export function findOptionConflicts(query: ConflictQuery): OptionConflict[] {

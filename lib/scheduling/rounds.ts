@@ -23,7 +23,7 @@ export function listAvailablePlayers({ activePlayers, sittingOutPlayers }: OpenR
 }
 
 /** Reads players as a, b, c, d of the match a·b vs c·d for each court, followed by the resting players. */
-export function toPlannedRound(players: readonly number[], courtCount: number): PlannedRound {
+export function convertLineupToRound(players: readonly number[], courtCount: number): PlannedRound {
   return {
     matches: listIndexes(courtCount).map((courtIndex) => {
       const slot = courtIndex * PLAYERS_PER_COURT;

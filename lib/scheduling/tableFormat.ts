@@ -1,5 +1,5 @@
 import { listIndexes } from './arrays';
-import { toPlannedRound } from './rounds';
+import { convertLineupToRound } from './rounds';
 import { isSplitSize, MAX_PLAYER_COUNT, PLAYERS_PER_COURT } from './sizes';
 import type { PlannedRound } from './types';
 
@@ -37,6 +37,6 @@ export function decodeTable(table: string, roundCount: number, players: readonly
   return table.split(' ', roundCount).map((round) => {
     const playing = round.split('').map((digit) => players[digits.indexOf(digit)]);
     const resting = players.filter((player) => !playing.includes(player));
-    return toPlannedRound([...playing, ...resting], playing.length / PLAYERS_PER_COURT);
+    return convertLineupToRound([...playing, ...resting], playing.length / PLAYERS_PER_COURT);
   });
 }

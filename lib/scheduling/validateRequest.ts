@@ -57,7 +57,7 @@ function validateOptions(request: ScheduleRequest): void {
   if (!fixedPairs) return;
 
   // The other kinds of conflict can arise from a change during a session, and the search tolerates them.
-  const conflict = findOptionConflicts({ ...request, courtCount: 1 }).find(
+  const conflict = findOptionConflicts(request).find(
     ({ kind }) => kind === 'playerInTwoFixedPairs' || kind === 'fixedAndSeparated',
   );
   if (conflict)

@@ -1,4 +1,4 @@
-import { findPerfectRoundCount } from '@/lib/scheduling/isPerfectRoundRobin';
+import { findPerfectRoundCount } from '@/lib/scheduling/findPerfectRoundCount';
 import { PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { ScheduleDraft } from '@/lib/session/types';
 

@@ -1,5 +1,5 @@
 import { listIndexes } from '@/lib/scheduling/arrays';
-import { findPerfectRoundCount } from '@/lib/scheduling/isPerfectRoundRobin';
+import { findPerfectRoundCount } from '@/lib/scheduling/findPerfectRoundCount';
 import { createRandom, pickInteger, shuffleItems, type Random } from '@/lib/scheduling/random';
 import { MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
 import { encodeTable, type TableSize } from '@/lib/scheduling/tableFormat';

@@ -1,6 +1,6 @@
 import { listIndexes } from '@/lib/scheduling/arrays';
 import { shuffleItems, type Random } from '@/lib/scheduling/random';
-import { toPlannedRound } from '@/lib/scheduling/rounds';
+import { convertLineupToRound } from '@/lib/scheduling/rounds';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
 import { measureQuality } from './measureQuality';
@@ -23,7 +23,7 @@ export function constructWhistDesign(
   for (;;) {
     const baseRound = shuffleItems(random, listIndexes(playerCount));
     const rounds = listIndexes(roundCount).map((shift) =>
-      toPlannedRound(
+      convertLineupToRound(
         baseRound.map((player) => (player < roundCount ? addInGroup(player, shift, roundCount) : player)),
         courtCount,
       ),

@@ -1,4 +1,4 @@
-import { toPlannedRound } from '@/lib/scheduling/rounds';
+import { convertLineupToRound } from '@/lib/scheduling/rounds';
 import type { PlannedRound } from '@/lib/scheduling/types';
 
 export function listRoundPlayers({ matches, resting }: PlannedRound): number[] {
@@ -8,7 +8,7 @@ export function listRoundPlayers({ matches, resting }: PlannedRound): number[] {
 /** Returns rounds with each player replaced by the index of that player in order. */
 export function relabelPlayers(rounds: readonly PlannedRound[], order: readonly number[]): PlannedRound[] {
   return rounds.map((round) =>
-    toPlannedRound(
+    convertLineupToRound(
       listRoundPlayers(round).map((player) => order.indexOf(player)),
       round.matches.length,
     ),

@@ -1,5 +1,5 @@
 import { listIndexes } from '@/lib/scheduling/arrays';
-import { isPerfectRoundRobin } from '@/lib/scheduling/isPerfectRoundRobin';
+import { findPerfectRoundCount } from '@/lib/scheduling/findPerfectRoundCount';
 import { FINAL_COST_WEIGHT } from '@/lib/scheduling/search/costs';
 import type { TableSize } from '@/lib/scheduling/tableFormat';
 import type { PlannedRound } from '@/lib/scheduling/types';
@@ -18,7 +18,8 @@ export function scoreQuality({ finalExcess, prefixExcess }: Quality): number {
 /** Returns the score by which candidates for one table are compared. The lowest wins. */
 export function scoreTable(rounds: readonly PlannedRound[], quality: Quality, size: TableSize): number {
   const { playerCount, courtCount, mixGroups } = size;
-  if (isPerfectRoundRobin(playerCount, courtCount, rounds.length) && quality.finalExcess > 0) return Infinity;
+  if (findPerfectRoundCount(playerCount, courtCount) === rounds.length && quality.finalExcess > 0)
+    return Infinity;
   const score = scoreQuality(quality) + REST_UNEVENNESS_WEIGHT * measureRestUnevenness(rounds);
   return mixGroups ? score + scoreMixing(rounds, size) : score;
 }

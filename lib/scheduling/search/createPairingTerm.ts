@@ -15,7 +15,7 @@ export function createPairingTerm(
   const { partnerRounds, opponentRounds } = history;
   const otherRounds = ~(1 << roundIndex);
   const adjacentRounds = getAdjacentRounds(roundIndex);
-  const weigh = createRoundWeigher(
+  const sumWeights = createRoundWeigher(
     roundWeights.map((_, otherIndex) =>
       otherIndex === roundIndex ? 0 : roundWeights[Math.max(roundIndex, otherIndex)],
     ),
@@ -27,22 +27,25 @@ export function createPairingTerm(
     const opponentsA = opponentRounds[a];
     const opponentsB = opponentRounds[b];
     let cost =
-      PAIRING_COSTS.partner * (weigh(teamRoundsA) + weigh(teamRoundsB)) +
+      PAIRING_COSTS.partner * (sumWeights(teamRoundsA) + sumWeights(teamRoundsB)) +
       PAIRING_COSTS.opponent *
-        (weigh(opponentsA[c]) + weigh(opponentsA[d]) + weigh(opponentsB[c]) + weigh(opponentsB[d]));
+        (sumWeights(opponentsA[c]) +
+          sumWeights(opponentsA[d]) +
+          sumWeights(opponentsB[c]) +
+          sumWeights(opponentsB[d]));
 
     if (((teamRoundsA | teamRoundsB) & adjacentRounds) !== 0) {
       cost +=
         PENALTIES.previousPartner *
-        (weigh(teamRoundsA & adjacentRounds) + weigh(teamRoundsB & adjacentRounds));
+        (sumWeights(teamRoundsA & adjacentRounds) + sumWeights(teamRoundsB & adjacentRounds));
     }
     const groupRounds = findGroupRounds(history, a, b, c, d) & otherRounds;
     if (groupRounds !== 0) {
       // A match adds one repetition however often it occurs elsewhere, so only its first other round counts.
       const matchRounds = findMatchRounds(history, a, b, c, d) & otherRounds;
       cost +=
-        PAIRING_COSTS.group * weigh(groupRounds) +
-        PENALTIES.repeatedMatch * weigh(matchRounds & -matchRounds);
+        PAIRING_COSTS.group * sumWeights(groupRounds) +
+        PENALTIES.repeatedMatch * sumWeights(matchRounds & -matchRounds);
     }
     return cost;
   };

@@ -24,14 +24,14 @@ const RESTING_TOGETHER_COST = 0.03;
 
 /** Returns the term for consecutive rests, unevenly spaced rests and players who often rest together. */
 export function createRestTerm({ restRounds }: History, roundWeights: readonly number[]): RestTerm {
-  const weigh = createRoundWeigher(roundWeights);
+  const sumWeights = createRoundWeigher(roundWeights);
 
   /** Returns the cost of the runs of two and three rounds in rests. The weights postpone a run. */
   function measureRuns(rests: RoundSet, mixesGroups: boolean): number {
     const secondRests = rests & (rests << 1);
     const count = countRounds(secondRests);
     return (
-      (mixesGroups ? MIXING_REST_COST : PENALTIES.consecutiveRest) * weigh(secondRests) +
+      (mixesGroups ? MIXING_REST_COST : PENALTIES.consecutiveRest) * sumWeights(secondRests) +
       (SHARING_COST * count * (count - 1)) / 2 +
       THIRD_REST_COST * countRounds(secondRests & (secondRests << 1))
     );

@@ -1,6 +1,6 @@
 import { createHistory, toggleRound } from '@/lib/scheduling/history';
 import type { Random } from '@/lib/scheduling/random';
-import { toPlannedRound } from '@/lib/scheduling/rounds';
+import { convertLineupToRound } from '@/lib/scheduling/rounds';
 import type { PlannedRound, ScheduleRequest } from '@/lib/scheduling/types';
 import { createCostModel } from './costModel';
 import { createDrafter } from './createDrafter';
@@ -39,7 +39,7 @@ export function* searchSchedule(
 
     sweep.value.block.slice(0, blockSize).forEach((lineup, index) => {
       toggleLineup(history, lineup);
-      plannedRounds[lineup.roundIndex] = toPlannedRound(lineup.players, rounds[index].round.courtCount);
+      plannedRounds[lineup.roundIndex] = convertLineupToRound(lineup.players, rounds[index].round.courtCount);
     });
     filledCount += blockSize;
     // A rule that this block had to break is most likely unattainable in the next one too.

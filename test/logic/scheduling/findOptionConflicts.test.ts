@@ -62,7 +62,5 @@ test.each<[string, Partial<ConflictQuery>, OptionConflict[]]>([
     [{ kind: 'noPartnerLeft', players: [4] }],
   ],
 ])('findOptionConflicts with %s', (_name, options, expected) => {
-  expect(findOptionConflicts({ playerCount: 7, courtCount: 1, start1234: false, ...options })).toEqual(
-    expected,
-  );
+  expect(findOptionConflicts({ playerCount: 7, start1234: false, ...options })).toEqual(expected);
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { generateSchedule } from '@/lib/scheduling/generateSchedule';
-import { toPlannedRound } from '@/lib/scheduling/rounds';
+import { convertLineupToRound } from '@/lib/scheduling/rounds';
 import { MAX_ROUND_COUNT, PLAYERS_PER_COURT } from '@/lib/scheduling/sizes';
 import type { OpenRound, PlannedRound, ScheduleRequest, Team } from '@/lib/scheduling/types';
 import { createPlainRequest } from '@/scripts/tables/createPlainRequest';
@@ -25,7 +25,7 @@ export function createRequest(
 
 /** Returns a round from the players on court, four per match, and the resting players. */
 export function createRound(playing: number[], resting: number[] = []): PlannedRound {
-  return toPlannedRound([...playing, ...resting], playing.length / PLAYERS_PER_COURT);
+  return convertLineupToRound([...playing, ...resting], playing.length / PLAYERS_PER_COURT);
 }
 
 export type Change = {

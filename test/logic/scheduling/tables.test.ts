@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { listIndexes, sumBy } from '@/lib/scheduling/arrays';
+import { findPerfectRoundCount } from '@/lib/scheduling/findPerfectRoundCount';
 import { findTableSchedule } from '@/lib/scheduling/findTableSchedule';
-import { findPerfectRoundCount, isPerfectRoundRobin } from '@/lib/scheduling/isPerfectRoundRobin';
 import { createRandom } from '@/lib/scheduling/random';
 import { isSplitSize, MAX_ROUND_COUNT } from '@/lib/scheduling/sizes';
 import { decodeTable, encodeTable } from '@/lib/scheduling/tableFormat';
@@ -64,7 +64,7 @@ describe('whist designs', () => {
     [12, 3, 11],
     [13, 3, 13],
   ])('%i/%i/%i is a perfect round robin', (playerCount, courtCount, roundCount) => {
-    expect(isPerfectRoundRobin(playerCount, courtCount, roundCount)).toBe(true);
+    expect(findPerfectRoundCount(playerCount, courtCount)).toBe(roundCount);
     expect(measureQuality(readTable({ playerCount, courtCount }, roundCount)).finalExcess).toBe(0);
   });
 

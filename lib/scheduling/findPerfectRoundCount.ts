@@ -8,7 +8,3 @@ export function findPerfectRoundCount(playerCount: number, courtCount: number): 
   const restingCount = playerCount - PLAYERS_PER_COURT * courtCount;
   return restingCount === 0 || restingCount === 1 ? playerCount - 1 + restingCount : undefined;
 }
-
-export function isPerfectRoundRobin(playerCount: number, courtCount: number, roundCount: number): boolean {
-  return findPerfectRoundCount(playerCount, courtCount) === roundCount;
-}
