@@ -19,7 +19,7 @@ type ScheduleState = {
 
 export const useScheduleStore = create<ScheduleState>(() => ({ schedule: null, earlierIds: [] }));
 
-export function getScheduleName(id: number): string {
+function getScheduleName(id: number): string {
   return `schedule/${id}`;
 }
 
@@ -74,7 +74,7 @@ export function addSchedule(schedule: Schedule): void {
 /** Deleting the current schedule makes the newest earlier one current. */
 export async function deleteSchedule(id: number): Promise<void> {
   const { schedule, earlierIds } = useScheduleStore.getState();
-  getRepository().removeValue(getScheduleName(id));
+  getRepository().removeValueUrgently(getScheduleName(id));
   if (id === schedule?.id) await openNewestSchedule(earlierIds);
   else useScheduleStore.setState({ earlierIds: earlierIds.filter((earlierId) => earlierId !== id) });
 }

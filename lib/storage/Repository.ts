@@ -51,6 +51,11 @@ export class Repository {
     this.queue.enqueue(getStorageKey(name), null);
   }
 
+  /** Like removeValue, for a removal that depends on no earlier write. */
+  removeValueUrgently(name: string): void {
+    this.queue.enqueueUrgentRemoval(getStorageKey(name));
+  }
+
   /** Removes every key, quarantined values and other format versions included. Rejects if one remains. */
   async removeAllValues(): Promise<void> {
     const keys = [...(await this.storage.getAllKeys()), ...this.queue.pendingValues.keys()];

@@ -21,6 +21,14 @@ export class WriteQueue {
     void this.flush();
   }
 
+  /** Removes key ahead of the queued writes, which may be failing for lack of the space that it frees. */
+  enqueueUrgentRemoval(key: string): void {
+    const otherEntries = [...this.pendingValues].filter(([otherKey]) => otherKey !== key);
+    this.pendingValues.clear();
+    this.enqueue(key, null);
+    for (const [otherKey, value] of otherEntries) this.pendingValues.set(otherKey, value);
+  }
+
   /** Resolves when the queue is empty or a write has failed. */
   flush(): Promise<void> {
     this.lastFlush = this.lastFlush.then(() => this.writePendingValues()).catch(this.onError);

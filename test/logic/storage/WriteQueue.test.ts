@@ -58,3 +58,17 @@ test('a removal never runs before a write that was queued earlier', async () => 
   await queue.flush();
   expect(storage.values.get('copy')).toBe('2');
 });
+
+test('an urgent removal frees the space for a write that was failing', async () => {
+  const { storage, queue } = createQueue();
+  storage.values.set('old', '1');
+  const setItem = storage.setItem.bind(storage);
+  vi.spyOn(storage, 'setItem').mockImplementation((key, value) =>
+    storage.values.size > 0 ? Promise.reject(new Error('storage is full')) : setItem(key, value),
+  );
+  queue.enqueue('new', '2');
+  await queue.flush();
+  queue.enqueueUrgentRemoval('old');
+  await queue.flush();
+  expect([...storage.values]).toEqual([['new', '2']]);
+});
