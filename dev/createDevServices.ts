@@ -3,6 +3,7 @@ import type { Services } from '@/lib/services/Services';
 import { createDevBilling } from './devBilling';
 import { createDevExporter } from './devExporter';
 import { createDevNotifier } from './devNotifier';
+import { createDevScreenReader } from './devScreenReader';
 import { createDevWeatherServices } from './devWeatherServices';
 import { createFakeAdSlot } from './fakeAdSlot';
 import type { FakeBilling } from './fakeBilling';
@@ -19,5 +20,6 @@ export function createDevServices(): DevServices {
     adSlot: createFakeAdSlot(),
     exporter: createDevExporter(),
     weather: createDevWeatherServices(),
+    screenReader: createDevScreenReader(),
   };
 }

@@ -28,12 +28,16 @@ export function commitTransition(transition: (schedule: Schedule) => Schedule, m
 /** Like commitTransition, for a transition that runs the search. */
 export async function commitReplan(
   replan: (schedule: Schedule, context: PlanningContext) => Promise<Schedule>,
-  message: string,
+  describeResult: (before: Schedule, after: Schedule) => string,
 ): Promise<boolean> {
   const { schedule } = useScheduleStore.getState();
   if (!schedule) return false;
   // The previous Undo would change the schedule under the search.
   useToastStore.setState({ status: null });
   const result = await runPlanning((context) => replan(schedule, context));
-  return result !== undefined && replaceWithUndo(schedule, result, message);
+  if (!result) return false;
+  const isApplied = replaceWithUndo(schedule, result, describeResult(schedule, result));
+  // A screen reader can reach a control behind the progress overlay, and so change the schedule meanwhile.
+  if (!isApplied) showToast({ message: getTranslator().t('schedule.planningFailed'), isError: true });
+  return isApplied;
 }

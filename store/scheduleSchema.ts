@@ -1,11 +1,28 @@
 import { z } from 'zod';
-import { COURT_RANGES, MAX_ROUND_COUNT, MIN_PLAYER_COUNT } from '@/lib/scheduling/sizes';
+import {
+  COURT_RANGES,
+  MAX_LEVEL,
+  MAX_ROUND_COUNT,
+  MIN_LEVEL,
+  MIN_PLAYER_COUNT,
+} from '@/lib/scheduling/sizes';
 import { listMatchPlayers } from '@/lib/session/matches';
 import type { Schedule } from '@/lib/session/types';
 
 export const genderSchema = z.enum(['female', 'male']);
-export const levelSchema = z.int().min(1).max(5);
-export const playerPairSchema = z.tuple([z.string(), z.string()]);
+export const levelSchema = z.int().min(MIN_LEVEL).max(MAX_LEVEL);
+const playerPairSchema = z.tuple([z.string(), z.string()]);
+
+/** The options that Setup remembers and a schedule stores. */
+export const optionFields = {
+  start1234: z.boolean(),
+  mixGroups: z.boolean(),
+  fixedPairs: z.array(playerPairSchema),
+  separatedPairs: z.array(playerPairSchema),
+  mixedDoubles: z.boolean(),
+  balanceLevels: z.boolean(),
+  keepScores: z.boolean(),
+};
 
 const matchFields = {
   courtIndex: z.int().min(0).lt(COURT_RANGES.length),
@@ -58,13 +75,7 @@ export const scheduleSchema: z.ZodType<Schedule> = z
     players: z.array(playerSchema).min(MIN_PLAYER_COUNT),
     courtCount: z.int().min(1).max(COURT_RANGES.length),
     timerMinutes: z.int().min(0),
-    start1234: z.boolean(),
-    mixGroups: z.boolean(),
-    fixedPairs: z.array(playerPairSchema),
-    separatedPairs: z.array(playerPairSchema),
-    mixedDoubles: z.boolean(),
-    balanceLevels: z.boolean(),
-    keepScores: z.boolean(),
+    ...optionFields,
     rounds: z.array(roundSchema).min(1).max(MAX_ROUND_COUNT),
   })
   .refine(hasOnlyKnownPlayers);

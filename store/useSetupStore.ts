@@ -6,7 +6,7 @@ import { DEFAULT_SETUP_VALUES } from '@/lib/setup/defaultSetupValues';
 import { isSamePair, prunePairs } from '@/lib/setup/pairs';
 import { MAX_TIMER_MINUTES, type PairListName, type PlayerTraits, type SetupValues } from '@/lib/setup/types';
 import { persistStore } from './persistStore';
-import { genderSchema, levelSchema, playerPairSchema } from './scheduleSchema';
+import { genderSchema, levelSchema, optionFields } from './scheduleSchema';
 import { updateMember, useRosterStore } from './useRosterStore';
 
 const setupSchema = z.object({
@@ -15,13 +15,7 @@ const setupSchema = z.object({
   courtCount: z.int().min(1).max(COURT_RANGES.length),
   roundCount: z.int().min(1).max(MAX_ROUND_COUNT),
   timerMinutes: z.int().min(0).max(MAX_TIMER_MINUTES),
-  start1234: z.boolean(),
-  mixGroups: z.boolean(),
-  fixedPairs: z.array(playerPairSchema),
-  separatedPairs: z.array(playerPairSchema),
-  mixedDoubles: z.boolean(),
-  balanceLevels: z.boolean(),
-  keepScores: z.boolean(),
+  ...optionFields,
   numberedTraits: z.record(
     z.string(),
     z.object({ gender: genderSchema.optional(), level: levelSchema.optional() }),

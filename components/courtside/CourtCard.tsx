@@ -40,7 +40,7 @@ export function CourtCard({ schedule, match, layout, actions }: CourtCardProps):
           color={color}
           isCentered
           numberOfLines={1}
-          adjustsFontSizeToFit
+
           allowFontScaling={false}
           style={nameSize}
         >

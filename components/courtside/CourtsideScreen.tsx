@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { getCourtsideLayout } from '@/lib/layout/getCourtsideLayout';
 import { getCurrentRoundIndex, isFinished, listCourtMatches } from '@/lib/session/progress';
+import { listFreePlayers } from '@/lib/session/swapPlayers';
 import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
 import { CourtCard } from './CourtCard';
@@ -63,14 +64,14 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
             <View style={styles.resting}>
               <RestingNames
                 title={t('schedule.resting')}
-                round={currentRound}
+                playerKeys={listFreePlayers(schedule, currentRound)}
                 labels={layout.labels}
                 color="text"
               />
               {nextRound && (
                 <RestingNames
                   title={t('schedule.restingNext')}
-                  round={nextRound}
+                  playerKeys={listFreePlayers(schedule, nextRound)}
                   labels={layout.labels}
                   color="textSecondary"
                 />

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { getGridLayout } from '@/lib/layout/getGridLayout';
+import { getTally } from '@/lib/session/getTally';
 import { countCourtsInUse } from '@/lib/session/matches';
 import type { MatchPosition, PlayerKey, Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
@@ -37,7 +38,8 @@ export function GridScreen({
   const [warningPosition, setWarningPosition] = useState<MatchPosition>();
   const { players, mode, timerMinutes, keepScores } = schedule;
   const courtCount = countCourtsInUse(schedule);
-  const highlightedPlayer = players.find((player) => player.key === highlightedKey);
+  const highlightedTally =
+    highlightedKey && getTally(schedule).find(({ player }) => player.key === highlightedKey);
 
   const layout = useMemo(
     () => getGridLayout({ players, mode, courtCount, windowWidth, fontScale }),
@@ -60,12 +62,8 @@ export function GridScreen({
   return (
     <>
       <Screen hasOwnScroll header={header} footer={<View style={styles.buttons}>{buttons}</View>}>
-        {highlightedPlayer ? (
-          <HighlightBar
-            player={highlightedPlayer}
-            rounds={schedule.rounds}
-            onClear={() => setHighlightedKey(undefined)}
-          />
+        {highlightedTally ? (
+          <HighlightBar tally={highlightedTally} onClear={() => setHighlightedKey(undefined)} />
         ) : (
           <ProgressRow schedule={schedule}>{progressAccessory}</ProgressRow>
         )}

@@ -3,18 +3,15 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
-import { findPlayerMatch } from '@/lib/session/matches';
-import type { PlayerRef, Round } from '@/lib/session/types';
+import type { PlayerTally } from '@/lib/session/getTally';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { radii, spacing } from '@/lib/theme/tokens';
 
-type HighlightBarProps = { player: PlayerRef; rounds: readonly Round[]; onClear: () => void };
+type HighlightBarProps = { tally: PlayerTally; onClear: () => void };
 
-export function HighlightBar({ player, rounds, onClear }: HighlightBarProps): ReactElement {
+export function HighlightBar({ tally: { player, games, rests }, onClear }: HighlightBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const games = rounds.filter((round) => findPlayerMatch(round, player.key)).length;
-  const rests = rounds.filter((round) => round.resting.includes(player.key)).length;
   return (
     <View style={styles.bar}>
       <View accessible style={styles.texts}>
@@ -22,7 +19,7 @@ export function HighlightBar({ player, rounds, onClear }: HighlightBarProps): Re
           {player.label}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('schedule.highlightSummary', { games, rests })}
+          {t('schedule.highlightSummary', { games: games.planned, rests: rests.planned })}
         </Text>
       </View>
       <IconButton icon="close" label={t('schedule.clearHighlight')} onPress={onClear} />

@@ -17,7 +17,7 @@ export function PlayerName({ playerKey, label, fontSize, color }: PlayerNameProp
       variant="name"
       color={isHighlighted ? 'background' : color}
       numberOfLines={1}
-      adjustsFontSizeToFit
+      accessible={false}
       allowFontScaling={false}
       onPress={() => onPressPlayer(playerKey)}
       style={[styles.name, { fontSize, lineHeight: 1.3 * fontSize }, isHighlighted && styles.highlighted]}

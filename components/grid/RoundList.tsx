@@ -62,9 +62,7 @@ export function RoundList({ schedule }: RoundListProps): ReactElement {
             round={item}
             roundIndex={index}
             isCurrent={index === currentIndex}
-            warningIndexes={relaxations[index]
-              .map((reasons, matchIndex) => (reasons.length > 0 ? matchIndex : ''))
-              .join('')}
+            warningFlags={relaxations[index].map((reasons) => reasons.length > 0)}
           />
         )}
       />

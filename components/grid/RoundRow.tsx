@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
@@ -11,19 +12,28 @@ import { useGridSettings } from './GridContext';
 import { MatchCell } from './MatchCell';
 import { RestingCell } from './RestingCell';
 
+const ROUND_HIT_SLOP = { left: GRID_MARGIN, right: GRID_GAP };
+
 type RoundRowProps = {
   round: Round;
   roundIndex: number;
   isCurrent: boolean;
-  /** The indexes in `round.matches` that have a ⚠, as digits. A string keeps memo effective. */
-  warningIndexes: string;
+  /** One entry per match of round. */
+  warningFlags: readonly boolean[];
 };
+
+function arePropsEqual(
+  { warningFlags, ...props }: RoundRowProps,
+  { warningFlags: nextFlags, ...nextProps }: RoundRowProps,
+): boolean {
+  return shallow(props, nextProps) && shallow(warningFlags, nextFlags);
+}
 
 export const RoundRow = memo(function RoundRow({
   round,
   roundIndex,
   isCurrent,
-  warningIndexes,
+  warningFlags,
 }: RoundRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -43,6 +53,7 @@ export const RoundRow = memo(function RoundRow({
       {onPressRound ? (
         <Touchable
           aria-label={t('players.swapRoundLabel', { round: roundIndex + 1 })}
+          hitSlop={ROUND_HIT_SLOP}
           onPress={() => onPressRound(roundIndex)}
           style={styles.roundColumn}
         >
@@ -60,7 +71,7 @@ export const RoundRow = memo(function RoundRow({
                 match={round.matches[matchIndex]}
                 roundIndex={roundIndex}
                 isCurrent={isCurrent}
-                hasWarning={warningIndexes.includes(String(matchIndex))}
+                hasWarning={warningFlags[matchIndex]}
               />
             )}
           </View>
@@ -69,7 +80,7 @@ export const RoundRow = memo(function RoundRow({
       <RestingCell round={round} roundIndex={roundIndex} isCurrent={isCurrent} />
     </View>
   );
-});
+}, arePropsEqual);
 
 const useStyles = createThemedStyles((colors) => ({
   row: {

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import type { Relaxation } from '@/lib/scheduling/types';
-import { getRelaxations } from '@/lib/session/getRelaxations';
+import { getMatchRelaxations } from '@/lib/session/getRelaxations';
 import type { MatchPosition, Schedule } from '@/lib/session/types';
 
 type WarningSheetProps = { schedule: Schedule; position: MatchPosition; onClose: () => void };
@@ -13,10 +13,7 @@ type WarningSheetProps = { schedule: Schedule; position: MatchPosition; onClose:
 /** Explains the ⚠ of the match at position. */
 export function WarningSheet({ schedule, position, onClose }: WarningSheetProps): ReactElement {
   const { t } = useTranslation();
-  const matchIndex = schedule.rounds
-    .at(position.roundIndex)
-    ?.matches.findIndex((match) => match.courtIndex === position.courtIndex);
-  const relaxations = getRelaxations(schedule).at(position.roundIndex)?.[matchIndex ?? -1] ?? [];
+  const relaxations = getMatchRelaxations(schedule, position);
 
   function describeRelaxation(relaxation: Relaxation): string {
     if (relaxation.kind === 'repeatedMatch') {

@@ -14,15 +14,21 @@ import { spacing } from '@/lib/theme/tokens';
 import { commitTransition } from '@/store/commitSchedule';
 import { formatTeam } from './describeMatch';
 
+const TEAMS = ['teamA', 'teamB'] as const;
+
 type ScoreSheetProps = { match: DoneMatch; roundIndex: number; labels: PlayerLabels; onClose: () => void };
 
 export function ScoreSheet({ match, roundIndex, labels, onClose }: ScoreSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [teamAText, setTeamAText] = useState(String(match.score?.teamA ?? 0));
-  const [teamBText, setTeamBText] = useState(String(match.score?.teamB ?? 0));
-  const teamA = parseWholeNumber(teamAText, 0, MAX_SCORE);
-  const teamB = parseWholeNumber(teamBText, 0, MAX_SCORE);
-  const enteredScore = teamA === undefined || teamB === undefined ? undefined : { teamA, teamB };
+  const [editedTexts, setEditedTexts] = useState<Record<keyof Score, string>>();
+  const texts = editedTexts ?? {
+    teamA: String(match.score?.teamA ?? 0),
+    teamB: String(match.score?.teamB ?? 0),
+  };
+  const teamA = parseWholeNumber(texts.teamA, 0, MAX_SCORE);
+  const teamB = parseWholeNumber(texts.teamB, 0, MAX_SCORE);
+  const editedScore =
+    editedTexts && teamA !== undefined && teamB !== undefined ? { teamA, teamB } : undefined;
 
   function saveScore(score: Score | undefined): void {
     const position = { roundIndex, courtIndex: match.courtIndex };
@@ -36,7 +42,8 @@ export function ScoreSheet({ match, roundIndex, labels, onClose }: ScoreSheetPro
   return (
     <Sheet
       title={t('schedule.score')}
-      onClose={onClose}
+      // A tap beside the sheet also dismisses the keypad, so it keeps what was typed.
+      onClose={editedScore ? () => saveScore(editedScore) : onClose}
       footer={
         <View style={styles.buttons}>
           <Button
@@ -47,8 +54,8 @@ export function ScoreSheet({ match, roundIndex, labels, onClose }: ScoreSheetPro
           />
           <Button
             label={t('common.save')}
-            isDisabled={!enteredScore}
-            onPress={() => saveScore(enteredScore)}
+            isDisabled={!editedScore}
+            onPress={() => saveScore(editedScore)}
             style={styles.button}
           />
         </View>
@@ -59,20 +66,16 @@ export function ScoreSheet({ match, roundIndex, labels, onClose }: ScoreSheetPro
         {t('common.court', { number: match.courtIndex + 1 })}
       </Text>
       <RowGroup>
-        <NumberRow
-          label={formatTeam(match.teamA, labels)}
-          text={teamAText}
-          onChangeText={setTeamAText}
-          min={0}
-          max={MAX_SCORE}
-        />
-        <NumberRow
-          label={formatTeam(match.teamB, labels)}
-          text={teamBText}
-          onChangeText={setTeamBText}
-          min={0}
-          max={MAX_SCORE}
-        />
+        {TEAMS.map((team) => (
+          <NumberRow
+            key={team}
+            label={formatTeam(match[team], labels)}
+            text={texts[team]}
+            onChangeText={(text) => setEditedTexts({ ...texts, [team]: text })}
+            min={0}
+            max={MAX_SCORE}
+          />
+        ))}
       </RowGroup>
     </Sheet>
   );

@@ -4,20 +4,19 @@ import { findMatch } from '@/lib/session/matches';
 import { findBlockingMatches } from '@/lib/session/matchTransitions';
 import { getPlayerLabels } from '@/lib/session/players';
 import type { MatchPosition, Schedule } from '@/lib/session/types';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/theme/tokens';
 import { commitEnd, commitStart } from '@/store/matchCommands';
 import { useScheduleStore } from '@/store/useScheduleStore';
 import { BlockedStartSheet } from './BlockedStartSheet';
 import type { MatchActions } from './MatchActions';
 import { ScoreSheet } from './ScoreSheet';
 
-/** Rows change height on Start and End, so the second press of a double tap can land on another match. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
-
 /** Returns Start, End and score entry, which keep their identity, and the sheets that they open. */
 export function useMatchActions(schedule: Schedule): { actions: MatchActions; matchSheets: ReactNode } {
+  // Rows change height on Start and End, so the second press of a double tap can land on another match.
   const guardPress = usePressGuard(DOUBLE_TAP_INTERVAL_MS);
   const [blockedPositions, setBlockedPositions] = useState<readonly MatchPosition[]>();
-  const [scorePosition, setScorePosition] = useState<MatchPosition>();
+  const [scoreQueue, setScoreQueue] = useState<readonly MatchPosition[]>([]);
   const { keepScores } = schedule;
 
   const actions = useMemo<MatchActions>(
@@ -31,16 +30,23 @@ export function useMatchActions(schedule: Schedule): { actions: MatchActions; ma
       end: (positions) =>
         guardPress(() => {
           commitEnd(positions);
-          if (keepScores && positions.length === 1) setScorePosition(positions[0]);
+          if (keepScores) setScoreQueue(positions);
         }),
-      editScore: setScorePosition,
+      editScore: (position) => setScoreQueue([position]),
     }),
     [guardPress, keepScores],
   );
 
+  function endAndStart(positions: readonly MatchPosition[]): void {
+    commitStart(positions);
+    setBlockedPositions(undefined);
+    if (keepScores) setScoreQueue(findBlockingMatches(schedule, positions));
+  }
+
+  const scorePosition = scoreQueue.at(0);
   const scoredMatch = scorePosition && findMatch(schedule, scorePosition);
   // Undo of End closes the score entry.
-  if (scorePosition && scoredMatch?.state !== 'done') setScorePosition(undefined);
+  if (scorePosition && scoredMatch?.state !== 'done') setScoreQueue([]);
 
   const matchSheets = (
     <>
@@ -49,20 +55,16 @@ export function useMatchActions(schedule: Schedule): { actions: MatchActions; ma
           schedule={schedule}
           positions={blockedPositions}
           onCancel={() => setBlockedPositions(undefined)}
-          onConfirm={() =>
-            guardPress(() => {
-              commitStart(blockedPositions);
-              setBlockedPositions(undefined);
-            })
-          }
+          onConfirm={() => endAndStart(blockedPositions)}
         />
       )}
       {scorePosition && scoredMatch?.state === 'done' && (
         <ScoreSheet
+          key={`${scorePosition.roundIndex}-${scorePosition.courtIndex}`}
           match={scoredMatch}
           roundIndex={scorePosition.roundIndex}
           labels={getPlayerLabels(schedule.players)}
-          onClose={() => setScorePosition(undefined)}
+          onClose={() => setScoreQueue(scoreQueue.slice(1))}
         />
       )}
     </>

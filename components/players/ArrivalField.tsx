@@ -1,24 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { nameFieldProps } from '@/components/roster/nameFieldProps';
 import { ChipButton } from '@/components/ui/ChipButton';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
-import { MAX_NAME_LENGTH } from '@/lib/roster/names';
+import { describeNameProblem } from '@/lib/roster/describeNameProblem';
 import { listAbsentMembers, resolveArrival } from '@/lib/session/arrivals';
-import type { Schedule } from '@/lib/session/types';
+import type { PlayerRef, Schedule } from '@/lib/session/types';
 import { CONTROL_HEIGHT, spacing } from '@/lib/theme/tokens';
 import { useRosterStore } from '@/store/useRosterStore';
-import type { RequestChange } from './useSessionChanges';
 
 const MAX_SUGGESTION_COUNT = 20;
 
-type ArrivalFieldProps = { schedule: Schedule; requestChange: RequestChange };
+type ArrivalFieldProps = {
+  schedule: Schedule;
+  onAdd: (player: PlayerRef, onAdded: () => void) => void;
+  onChangeText: (text: string) => void;
+};
 
 /** Adds a late arrival by name, and suggests the members who are not in the schedule. */
-export function ArrivalField({ schedule, requestChange }: ArrivalFieldProps): ReactElement {
-  const { t } = useTranslation();
+export function ArrivalField({ schedule, onAdd, onChangeText }: ArrivalFieldProps): ReactElement {
+  const translator = useTranslation();
+  const { t } = translator;
   const members = useRosterStore((state) => state.members);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -26,14 +31,14 @@ export function ArrivalField({ schedule, requestChange }: ArrivalFieldProps): Re
 
   function changeText(newText: string): void {
     setText(newText);
+    onChangeText(newText);
     setErrorMessage(undefined);
   }
 
   function addPlayer(name: string): void {
     const arrival = resolveArrival(schedule, members, name);
-    if (arrival.kind === 'player')
-      requestChange({ kind: 'addPlayer', player: arrival.player }, () => changeText(''));
-    else setErrorMessage(t(`players.${arrival.kind}`, { max: MAX_NAME_LENGTH }));
+    if (arrival.kind === 'player') onAdd(arrival.player, () => changeText(''));
+    else setErrorMessage(describeNameProblem(arrival, translator));
   }
 
   return (
@@ -45,9 +50,7 @@ export function ArrivalField({ schedule, requestChange }: ArrivalFieldProps): Re
           onChangeText={changeText}
           onSubmitEditing={() => addPlayer(text)}
           isInvalid={errorMessage !== undefined}
-          autoCapitalize="words"
-          autoCorrect={false}
-          returnKeyType="done"
+          {...nameFieldProps}
           style={styles.field}
         />
         <IconButton

@@ -1,30 +1,75 @@
 import type { Translator } from '@/lib/i18n/translators';
+import { findPlayerMatch, listMatchPlayers, listRunningMatches } from '@/lib/session/matches';
+import { findFirstUnstartedRound, isRoundStarted } from '@/lib/session/progress';
 import type { SessionChange } from '@/lib/session/SessionChange';
-import type { PlayerRef, Schedule } from '@/lib/session/types';
+import type { PlayerKey, Schedule } from '@/lib/session/types';
+import { getPlayerName } from '@/lib/setup/getPlayerName';
 
-/** Returns a label that can stand in a sentence: "Aiko", or "Player 7" in number mode. */
-export function getPlayerName(t: Translator['t'], schedule: Schedule, player: PlayerRef): string {
-  return schedule.mode === 'number' ? t('players.numberedPlayer', { number: player.label }) : player.label;
+function getNameByKey(translator: Translator, schedule: Schedule, key: PlayerKey): string {
+  const player = schedule.players.find((item) => item.key === key);
+  return player ? getPlayerName(player.label, schedule.mode, translator) : key;
 }
 
-/** Returns the name of the player whom change concerns, or an empty string when it concerns none. */
-export function getChangedPlayerName(t: Translator['t'], schedule: Schedule, change: SessionChange): string {
-  if ('player' in change) return getPlayerName(t, schedule, change.player);
-  const player = 'key' in change && schedule.players.find(({ key }) => key === change.key);
-  return player ? getPlayerName(t, schedule, player) : '';
+/** Returns the player who has the slot in after that key had in a started round of before. */
+function findReplacement(before: Schedule, after: Schedule, key: PlayerKey): PlayerKey | undefined {
+  for (const [roundIndex, round] of before.rounds.entries()) {
+    const match = findPlayerMatch(round, key);
+    if (!isRoundStarted(round) || match?.state !== 'pending') continue;
+    const newMatch = after.rounds[roundIndex].matches.find((item) => item.courtIndex === match.courtIndex);
+    if (newMatch) return listMatchPlayers(newMatch)[listMatchPlayers(match).indexOf(key)];
+  }
+  return undefined;
 }
 
-const MESSAGE_KEYS = {
-  addPlayer: 'players.arrived',
-  removePlayer: 'players.departed',
-  sitOut: 'players.satOut',
-  cancelSitOut: 'players.sitOutCancelled',
-  addRound: 'players.roundAdded',
-  removeRound: 'players.roundRemoved',
-} as const;
+function describeDeparture(
+  translator: Translator,
+  before: Schedule,
+  after: Schedule,
+  key: PlayerKey,
+): string {
+  const { t } = translator;
+  const name = getNameByKey(translator, after, key);
+  const runningMatch = listRunningMatches(after).find((match) => listMatchPlayers(match).includes(key));
+  if (runningMatch) return t('players.departedAfterMatch', { name, court: runningMatch.courtIndex + 1 });
+  const replacement = findReplacement(before, after, key);
+  if (!replacement) return t('players.departed', { name });
+  return t('players.departedAndReplaced', { name, other: getNameByKey(translator, after, replacement) });
+}
 
-/** Returns the text of the toast that confirms change. */
-export function describeChange(t: Translator['t'], schedule: Schedule, change: SessionChange): string {
-  if (change.kind === 'setCourtCount') return t('players.courtsChanged', { count: change.courtCount });
-  return t(MESSAGE_KEYS[change.kind], { name: getChangedPlayerName(t, schedule, change) });
+function describeSitOut(translator: Translator, after: Schedule, key: PlayerKey): string {
+  const { t } = translator;
+  const name = getNameByKey(translator, after, key);
+  const partner = after.fixedPairs.find((pair) => pair.includes(key))?.find((item) => item !== key);
+  const round = after.rounds[findFirstUnstartedRound(after) ?? 0];
+  if (!partner || !findPlayerMatch(round, partner)) return t('players.satOut', { name });
+  return t('players.satOutAndSplit', { name, other: getNameByKey(translator, after, partner) });
+}
+
+/** Returns the text of the toast that confirms change, which turned before into after. */
+export function describeChange(
+  translator: Translator,
+  change: SessionChange,
+  before: Schedule,
+  after: Schedule,
+): string {
+  const { t } = translator;
+  switch (change.kind) {
+    case 'addPlayer': {
+      const hasNextRound = findFirstUnstartedRound(after) !== undefined;
+      const name = getPlayerName(change.player.label, after.mode, translator);
+      return t(hasNextRound ? 'players.arrived' : 'players.arrivedTooLate', { name });
+    }
+    case 'removePlayer':
+      return describeDeparture(translator, before, after, change.key);
+    case 'sitOut':
+      return describeSitOut(translator, after, change.key);
+    case 'cancelSitOut':
+      return t('players.sitOutCancelled', { name: getNameByKey(translator, after, change.key) });
+    case 'setCourtCount':
+      return t('players.courtsChanged', { count: change.courtCount });
+    case 'addRound':
+      return t('players.roundAdded');
+    case 'removeRound':
+      return t('players.roundRemoved');
+  }
 }

@@ -1,66 +1,69 @@
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { usePressGuard } from '@/lib/hooks/usePressGuard';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { applyChange } from '@/lib/session/applyChange';
-import { checkChange, type ChangeCheck } from '@/lib/session/checkChange';
+import { checkChange } from '@/lib/session/checkChange';
+import { listCancelledMatches } from '@/lib/session/fillVacatedSlots';
 import type { SessionChange } from '@/lib/session/SessionChange';
 import type { Schedule } from '@/lib/session/types';
+import { getPlayerName } from '@/lib/setup/getPlayerName';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/theme/tokens';
 import { commitReplan } from '@/store/commitSchedule';
-import { describeChange, getChangedPlayerName } from './describeChange';
-
-/** A change moves the rows of the list, so the second press of a double tap would hit another player. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { ConsequenceSheet, type Consequences } from './ConsequenceSheet';
+import { describeChange } from './describeChange';
 
 /** onApplied runs once the change has been made. */
 export type RequestChange = (change: SessionChange, onApplied?: () => void) => void;
-
-type CourtOffer = Extract<ChangeCheck, { courtCount: number }> & { accept: () => void };
 
 type SessionChanges = {
   requestChange: RequestChange;
   /** Why the last change was refused. */
   refusalMessage: string | undefined;
-  /** Asks before a change that needs another court count. */
-  courtOfferSheet: ReactNode;
+  confirmationSheet: ReactNode;
 };
 
 export function useSessionChanges(schedule: Schedule): SessionChanges {
-  const { t } = useTranslation();
+  const translator = useTranslation();
   const guardPress = usePressGuard(DOUBLE_TAP_INTERVAL_MS);
   const [refusalMessage, setRefusalMessage] = useState<string>();
-  const [courtOffer, setCourtOffer] = useState<CourtOffer>();
+  const [unconfirmed, setUnconfirmed] = useState<Consequences & { onConfirm: () => void }>();
 
-  function handleChange(change: SessionChange, onApplied?: () => void): void {
-    async function commitChange(): Promise<void> {
-      setCourtOffer(undefined);
-      const message = describeChange(t, schedule, change);
-      if (await commitReplan((current, context) => applyChange(current, change, context), message))
-        onApplied?.();
-    }
-    const check = checkChange(schedule, change);
-    const name = getChangedPlayerName(t, schedule, change);
-    setRefusalMessage(check.kind === 'refused' ? t(`players.${check.reason}`, { name }) : undefined);
-    if (check.kind === 'allowed') void commitChange();
-    else if (check.kind !== 'refused') setCourtOffer({ ...check, accept: commitChange });
+  async function commitChange(change: SessionChange, onApplied?: () => void): Promise<void> {
+    setUnconfirmed(undefined);
+    const isApplied = await commitReplan(
+      (current, context) => applyChange(current, change, context),
+      (before, after) => describeChange(translator, change, before, after),
+    );
+    if (isApplied) onApplied?.();
   }
 
-  function renderCourtOffer({ kind, courtCount, playerCount, accept }: CourtOffer): ReactNode {
-    const courts = t('common.courtCount', { count: courtCount });
-    return (
-      <ConfirmSheet
-        title={t('players.changesCourtsTitle')}
-        message={t(`players.${kind}`, { courts, players: t('common.playerCount', { count: playerCount }) })}
-        confirmLabel={t('players.useCourts', { courts })}
-        onConfirm={accept}
-        onCancel={() => setCourtOffer(undefined)}
-      />
-    );
+  function handleChange(change: SessionChange, onApplied?: () => void): void {
+    const check = checkChange(schedule, change);
+    if (check.kind === 'refused') {
+      const name =
+        change.kind === 'addPlayer' ? getPlayerName(change.player.label, schedule.mode, translator) : '';
+      return setRefusalMessage(translator.t(`players.${check.reason}`, { name }));
+    }
+    setRefusalMessage(undefined);
+    const courtChange = check.kind === 'allowed' ? undefined : check;
+    const cancelledMatches = change.kind === 'removePlayer' ? listCancelledMatches(schedule, change.key) : [];
+    const onConfirm = (): void => void commitChange(change, onApplied);
+    if (courtChange || cancelledMatches.length > 0)
+      setUnconfirmed({ courtChange, cancelledMatches, onConfirm });
+    else onConfirm();
+  }
+
+  function requestChange(change: SessionChange, onApplied?: () => void): void {
+    // The round stepper is meant to be tapped repeatedly. The other changes move rows under the finger.
+    if (change.kind === 'addRound' || change.kind === 'removeRound') handleChange(change, onApplied);
+    else guardPress(() => handleChange(change, onApplied));
   }
 
   return {
-    requestChange: (change, onApplied) => guardPress(() => handleChange(change, onApplied)),
+    requestChange,
     refusalMessage,
-    courtOfferSheet: courtOffer && renderCourtOffer(courtOffer),
+    confirmationSheet: unconfirmed && (
+      <ConsequenceSheet {...unconfirmed} onCancel={() => setUnconfirmed(undefined)} />
+    ),
   };
 }

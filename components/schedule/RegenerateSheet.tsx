@@ -25,7 +25,7 @@ export function RegenerateSheet({ schedule, onClose }: RegenerateSheetProps): Re
     onClose();
     void commitReplan(
       (current, context) => regenerateSchedule(current, scope, context),
-      t('schedule.regenerated'),
+      () => t('schedule.regenerated'),
     );
   }
 

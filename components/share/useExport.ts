@@ -9,8 +9,6 @@ import { useServices } from '@/lib/services/ServicesContext';
 import { getCurrentRoundIndex } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 export type ExportKind = 'print' | 'pdf' | 'scheduleText' | 'roundText';
 
 type ExportState =
@@ -32,7 +30,7 @@ export function useExport(schedule: Schedule): {
 } {
   const { exporter } = useServices();
   const translator = useTranslation();
-  const guardPress = usePressGuard(DOUBLE_TAP_INTERVAL_MS);
+  const guardPress = usePressGuard();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
 
   const exportFunctions: Record<ExportKind, () => Promise<void>> = {

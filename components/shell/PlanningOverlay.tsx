@@ -19,7 +19,7 @@ function PlanningProgress({ progress }: { progress: number }): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View style={[StyleSheet.absoluteFill, isVisible && styles.scrim]}>
+    <View collapsable={false} style={[StyleSheet.absoluteFill, isVisible && styles.scrim]}>
       {isVisible && (
         <Card style={styles.card}>
           <Text variant="heading">{t('schedule.planning')}</Text>

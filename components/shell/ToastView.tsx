@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { radii, spacing } from '@/lib/theme/tokens';
+import { DOUBLE_TAP_INTERVAL_MS, radii, spacing } from '@/lib/theme/tokens';
 import { dismissToast, type Toast } from '@/store/useToastStore';
 
 const STATUS_DURATION_MS = 5000;
@@ -16,7 +16,10 @@ export function ToastView({ toast }: ToastViewProps): ReactElement {
   const styles = useStyles();
   const { message, isError, action } = toast;
 
+  const shownAt = useRef(0);
+
   useEffect(() => {
+    shownAt.current = Date.now();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => dismissToast(toast),
@@ -35,6 +38,8 @@ export function ToastView({ toast }: ToastViewProps): ReactElement {
         <TextButton
           label={action.label}
           onPress={() => {
+            // The toast can appear under the finger, between the two presses of a double tap.
+            if (Math.abs(Date.now() - shownAt.current) < DOUBLE_TAP_INTERVAL_MS) return;
             dismissToast(toast);
             action.onPress();
           }}

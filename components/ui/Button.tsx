@@ -8,8 +8,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 type ButtonPalette = { background?: ColorName; foreground: ColorName };
 
@@ -49,7 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const guardPress = usePressGuard(DOUBLE_TAP_INTERVAL_MS);
+  const guardPress = usePressGuard();
   const { background, foreground } = PALETTES[isDisabled ? 'disabled' : variant];
   return (
     <Touchable

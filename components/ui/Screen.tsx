@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { spacing } from '@/lib/theme/tokens';
-import { useSheetStackStore } from './useSheetStackStore';
+import { useIsSheetOpen } from './useSheetStackStore';
 
 type ScreenProps = {
   header?: ReactNode;
@@ -18,11 +18,12 @@ type ScreenProps = {
 export function Screen({ header, footer, hasOwnScroll = false, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isCovered = useSheetStackStore(({ sheetIds }) => sheetIds.length > 0);
+  const isCovered = useIsSheetOpen();
   const [footerHeight, setFooterHeight] = useState(0);
   const bodyInset = footer ? 0 : insets.bottom;
   return (
     <View
+      collapsable={false}
       aria-hidden={isCovered}
       style={[
         styles.screen,

@@ -28,7 +28,9 @@ export function ScreenHeader({ title, titleSuffix, leading, children }: ScreenHe
       {leading ?? <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />}
       <Text variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
         {title}
-        {titleSuffix !== undefined && <Text variant="title" color="textSecondary">{` ${titleSuffix}`}</Text>}
+        {titleSuffix !== undefined && (
+          <Text variant="title" color="textSecondary" adjustsFontSizeToFit>{` ${titleSuffix}`}</Text>
+        )}
       </Text>
       {children}
     </View>

@@ -1,9 +1,10 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/lib/hooks/useBackButton';
+import { useScreenReaderFocus } from '@/lib/hooks/useScreenReaderFocus';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
 import { standardTiming } from '@/lib/theme/motion';
@@ -14,7 +15,7 @@ import { pushSheet, useSheetStackStore } from './useSheetStackStore';
 
 const ENTER_DISTANCE = 48;
 /** Leaves room for a toast, whose Undo would otherwise lie over Close. */
-const TOP_MARGIN = 56;
+const TOP_MARGIN = 64;
 
 type SheetProps = {
   title: string;
@@ -48,6 +49,7 @@ export function Sheet({
   const { t } = useTranslation();
   const id = useId();
   const isCovered = useSheetStackStore(({ sheetIds }) => sheetIds.slice(0, -1).includes(id));
+  const titleView = useRef<View>(null);
   const visibility = useSharedValue(0);
   const scrimAnimation = useAnimatedStyle(() => ({ opacity: visibility.get() }));
   const panelAnimation = useAnimatedStyle(() => ({
@@ -58,9 +60,11 @@ export function Sheet({
   useEffect(() => pushSheet(id), [id]);
   useEffect(() => visibility.set(withTiming(1, standardTiming)), [visibility]);
   useEffect(() => () => Keyboard.dismiss(), []);
+  useScreenReaderFocus(titleView);
 
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-modal={!isCovered}
@@ -86,9 +90,9 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.title}>
-              {title}
-            </Text>
+            <View ref={titleView} accessible role="heading" style={styles.title}>
+              <Text variant="heading">{title}</Text>
+            </View>
             <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
           </View>
           {toolbar && <View style={styles.bar}>{toolbar}</View>}

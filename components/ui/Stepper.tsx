@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { parseWholeNumber } from '@/lib/format/parseWholeNumber';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { createThemedStyles } from '@/lib/theme/createThemedStyles';
-import { useColors } from '@/lib/theme/ThemeContext';
+import { ThemeContext, useColors } from '@/lib/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/lib/theme/tokens';
 import { getTypeStyle } from '@/lib/theme/typography';
 import { IconButton } from './IconButton';
@@ -53,6 +53,7 @@ export function Stepper({
         onChangeText={onChangeText}
         inputMode="numeric"
         returnKeyType="done"
+        keyboardAppearance={use(ThemeContext)}
         selectTextOnFocus
         selectionColor={colors.accentText}
         maxFontSizeMultiplier={isLarge ? 1 : 1.3}

@@ -28,6 +28,8 @@ export function Text({
         { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
+        // iOS does not shrink a fixed line height, and then shrinks the font to its minimum in vain.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
       ]}
       {...props}
     />

@@ -9,3 +9,7 @@ export function pushSheet(id: string): () => void {
   return () =>
     useSheetStackStore.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((item) => item !== id) }));
 }
+
+export function useIsSheetOpen(): boolean {
+  return useSheetStackStore(({ sheetIds }) => sheetIds.length > 0);
+}

@@ -1,7 +1,9 @@
 import { useCallback, useRef } from 'react';
 
+const SLOW_DOUBLE_TAP_MS = 500;
+
 /** Returns a function that runs its action unless it ran one within the last intervalMs. */
-export function usePressGuard(intervalMs: number): (action: () => void) => void {
+export function usePressGuard(intervalMs = SLOW_DOUBLE_TAP_MS): (action: () => void) => void {
   const lastPressTime = useRef(-Infinity);
   return useCallback(
     (action) => {

@@ -3,6 +3,7 @@ import type { Billing } from './Billing';
 import type { Exporter } from './Exporter';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Notifier } from './Notifier';
+import type { ScreenReader } from './ScreenReader';
 import type { WeatherServices } from './WeatherServices';
 import type { WidgetBridge } from './WidgetBridge';
 
@@ -15,4 +16,5 @@ export type Services = {
   adSlot: AdSlot;
   exporter: Exporter;
   weather: WeatherServices;
+  screenReader: ScreenReader;
 };

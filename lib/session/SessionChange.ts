@@ -1,8 +1,9 @@
-import type { PlayerKey, PlayerRef } from './types';
+import type { PairLists, PlayerKey, PlayerRef } from './types';
 
 /** A change that the organizer makes during a session. addPlayer also brings back a player who left. */
 export type SessionChange =
-  | { kind: 'addPlayer'; player: PlayerRef }
+  /** Those of rememberedPairs that join a new player to a player of the schedule take effect. */
+  | { kind: 'addPlayer'; player: PlayerRef; rememberedPairs?: PairLists }
   | { kind: 'removePlayer'; key: PlayerKey }
   | { kind: 'sitOut'; key: PlayerKey }
   | { kind: 'cancelSitOut'; key: PlayerKey }

@@ -1,9 +1,12 @@
 import { checkChange } from './checkChange';
 import { fillVacatedSlots } from './fillVacatedSlots';
 import { clearUnstartedRounds, createEmptyRound, planRounds, type PlanningContext } from './planRounds';
+import { selectPairs } from './players';
 import { findFirstUnstartedRound, isRoundStarted } from './progress';
 import type { SessionChange } from './SessionChange';
-import type { PlayerKey, PlayerRef, Schedule } from './types';
+import type { PairLists, PlayerKey, PlayerPair, PlayerRef, Schedule } from './types';
+
+const NO_PAIRS: PairLists = { fixedPairs: [], separatedPairs: [] };
 
 function setHasLeft(schedule: Schedule, key: PlayerKey, hasLeft: boolean): Schedule {
   return {
@@ -12,11 +15,22 @@ function setHasLeft(schedule: Schedule, key: PlayerKey, hasLeft: boolean): Sched
   };
 }
 
-function addPlayer(schedule: Schedule, player: PlayerRef): Schedule {
-  const isReturning = schedule.players.some(({ key }) => key === player.key);
-  return isReturning
-    ? setHasLeft(schedule, player.key, false)
-    : { ...schedule, players: [...schedule.players, player] };
+function addPlayer(schedule: Schedule, player: PlayerRef, rememberedPairs = NO_PAIRS): Schedule {
+  if (schedule.players.some(({ key }) => key === player.key)) return setHasLeft(schedule, player.key, false);
+  const players = [...schedule.players, player];
+  const { fixedPairs, separatedPairs } = selectPairs(rememberedPairs, players);
+  const hasPlayer = (pair: PlayerPair): boolean => pair.includes(player.key);
+  const pairedKeys = schedule.fixedPairs.flat();
+  // A player can be in one fixed pair only.
+  const newFixedPairs = fixedPairs
+    .filter((pair) => hasPlayer(pair) && !pair.some((key) => pairedKeys.includes(key)))
+    .slice(0, 1);
+  return {
+    ...schedule,
+    players,
+    fixedPairs: [...schedule.fixedPairs, ...newFixedPairs],
+    separatedPairs: [...schedule.separatedPairs, ...separatedPairs.filter(hasPlayer)],
+  };
 }
 
 /** Makes key sit out the round at sitOutRoundIndex and no other unstarted round. */
@@ -29,6 +43,14 @@ function setSitOut(schedule: Schedule, key: PlayerKey, sitOutRoundIndex: number 
   return { ...schedule, rounds };
 }
 
+/** Keeps the planned rounds when key already rests in the next one. */
+function addSitOut(schedule: Schedule, key: PlayerKey): Schedule {
+  const roundIndex = findFirstUnstartedRound(schedule);
+  const result = setSitOut(schedule, key, roundIndex);
+  const isResting = roundIndex !== undefined && schedule.rounds[roundIndex].resting.includes(key);
+  return isResting ? result : clearUnstartedRounds(result);
+}
+
 function removeLastUnstartedRound(schedule: Schedule): Schedule {
   const removedIndex = schedule.rounds.map(isRoundStarted).lastIndexOf(false);
   return { ...schedule, rounds: schedule.rounds.filter((_, roundIndex) => roundIndex !== removedIndex) };
@@ -38,11 +60,11 @@ function removeLastUnstartedRound(schedule: Schedule): Schedule {
 function editSchedule(schedule: Schedule, change: SessionChange): Schedule {
   switch (change.kind) {
     case 'addPlayer':
-      return clearUnstartedRounds(addPlayer(schedule, change.player));
+      return clearUnstartedRounds(addPlayer(schedule, change.player, change.rememberedPairs));
     case 'removePlayer':
       return clearUnstartedRounds(fillVacatedSlots(setHasLeft(schedule, change.key, true), change.key));
     case 'sitOut':
-      return clearUnstartedRounds(setSitOut(schedule, change.key, findFirstUnstartedRound(schedule)));
+      return addSitOut(schedule, change.key);
     case 'cancelSitOut':
       return clearUnstartedRounds(setSitOut(schedule, change.key, undefined));
     case 'setCourtCount':

@@ -4,7 +4,6 @@ import {
   MAX_PLAYER_COUNT,
   MAX_ROUND_COUNT,
   MAX_TOTAL_PLAYER_COUNT,
-  MIN_PLAYER_COUNT,
 } from '@/lib/scheduling/sizes';
 import { countPlayableCourts } from './planRounds';
 import { listActivePlayers } from './players';
@@ -23,11 +22,14 @@ export type Refusal =
   | 'tooManyRounds'
   | 'lastRound';
 
-export type ChangeCheck =
-  | { kind: 'allowed' }
-  | { kind: 'refused'; reason: Refusal }
-  /** The change needs courtCount courts from now on, or in the round of a sit-out alone. */
-  | { kind: 'changesCourts' | 'changesCourtsOnce'; courtCount: number; playerCount: number };
+/** The change needs courtCount courts from now on, or in the round of a sit-out alone. */
+export type CourtChange = {
+  kind: 'changesCourts' | 'changesCourtsOnce';
+  courtCount: number;
+  playerCount: number;
+};
+
+export type ChangeCheck = { kind: 'allowed' } | { kind: 'refused'; reason: Refusal } | CourtChange;
 
 const ALLOWED: ChangeCheck = { kind: 'allowed' };
 
@@ -50,26 +52,29 @@ function checkArrival(schedule: Schedule, key: PlayerKey): ChangeCheck {
   return checkPlayerCount(schedule, listActivePlayers(schedule).length + 1);
 }
 
+/** Checks that the next round keeps its courts with one available player fewer. */
+function checkNextRound(schedule: Schedule, refusal: Refusal): ChangeCheck {
+  const sitOutCount = listPendingSitOuts(schedule).length;
+  const courtCount = countPlayableCourts(schedule, sitOutCount + 1);
+  if (courtCount === 0) return refuseChange(refusal);
+  if (courtCount === countPlayableCourts(schedule, sitOutCount)) return ALLOWED;
+  return {
+    kind: 'changesCourtsOnce',
+    courtCount,
+    playerCount: listActivePlayers(schedule).length - sitOutCount - 1,
+  };
+}
+
 function checkDeparture(schedule: Schedule, key: PlayerKey): ChangeCheck {
-  const playerCount = listActivePlayers(schedule).filter((player) => player.key !== key).length;
-  const sitOutCount = listPendingSitOuts(schedule).filter((item) => item !== key).length;
-  if (playerCount >= MIN_PLAYER_COUNT && playerCount - sitOutCount < MIN_PLAYER_COUNT) {
-    return refuseChange('tooFewWithSitOuts');
-  }
-  return checkPlayerCount(schedule, playerCount);
+  const countCheck = checkPlayerCount(schedule, listActivePlayers(schedule).length - 1);
+  if (countCheck.kind === 'refused' || listPendingSitOuts(schedule).includes(key)) return countCheck;
+  const nextRoundCheck = checkNextRound(schedule, 'tooFewWithSitOuts');
+  return countCheck.kind === 'allowed' || nextRoundCheck.kind === 'refused' ? nextRoundCheck : countCheck;
 }
 
 function checkSitOut(schedule: Schedule): ChangeCheck {
   if (findFirstUnstartedRound(schedule) === undefined) return refuseChange('noUnstartedRound');
-  const sitOutCount = listPendingSitOuts(schedule).length + 1;
-  const courtCount = countPlayableCourts(schedule, sitOutCount);
-  if (courtCount === 0) return refuseChange('tooFewPlayers');
-  if (courtCount === countPlayableCourts(schedule, sitOutCount - 1)) return ALLOWED;
-  return {
-    kind: 'changesCourtsOnce',
-    courtCount,
-    playerCount: listActivePlayers(schedule).length - sitOutCount,
-  };
+  return checkNextRound(schedule, 'tooFewPlayers');
 }
 
 /** Says whether applyChange accepts change, and what the organizer has to confirm first. */

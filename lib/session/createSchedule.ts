@@ -1,6 +1,6 @@
 import { createEmptyRound, planRounds, type PlanningContext } from './planRounds';
-import { listActivePlayers } from './players';
-import type { PlayerPair, Schedule, ScheduleDraft } from './types';
+import { listActivePlayers, selectPairs } from './players';
+import type { Schedule, ScheduleDraft } from './types';
 
 export function createSchedule(
   { roundCount, ...settings }: ScheduleDraft,
@@ -15,13 +15,5 @@ export function createSchedule(
 export function createDraftFromSchedule(schedule: Schedule): ScheduleDraft {
   const { id, seed, createdAt, rounds, ...settings } = schedule;
   const players = listActivePlayers(schedule);
-  const isPairActive = (pair: PlayerPair): boolean =>
-    pair.every((key) => players.some((player) => player.key === key));
-  return {
-    ...settings,
-    players,
-    roundCount: rounds.length,
-    fixedPairs: settings.fixedPairs.filter(isPairActive),
-    separatedPairs: settings.separatedPairs.filter(isPairActive),
-  };
+  return { ...settings, ...selectPairs(settings, players), players, roundCount: rounds.length };
 }

@@ -1,9 +1,9 @@
 import { getRelaxations } from './getRelaxations';
-import { findPlayerMatch, listMatchPlayers } from './matches';
+import { findMatch, findPlayerMatch, listMatches, listMatchPlayers } from './matches';
 import { replaceRound } from './matchTransitions';
 import { isRoundStarted } from './progress';
 import { isOnCourt, listFreePlayers, swapPlayers } from './swapPlayers';
-import type { PlayerKey, Round, Schedule } from './types';
+import type { MatchPosition, PlayerKey, Round, Schedule } from './types';
 
 /** Each weight exceeds the largest possible sum of the terms below it. A rest counts −1. */
 const PENALTIES = { onCourt: 100_000, brokenOption: 10_000, relaxation: 100 };
@@ -69,4 +69,10 @@ export function fillVacatedSlots(schedule: Schedule, vacatingKey: PlayerKey): Sc
     result = replaceRound(result, roundIndex, { ...newRound, resting });
   }
   return result;
+}
+
+/** Returns the matches that fillVacatedSlots would cancel for lack of a free player. */
+export function listCancelledMatches(schedule: Schedule, vacatingKey: PlayerKey): MatchPosition[] {
+  const result = fillVacatedSlots(schedule, vacatingKey);
+  return listMatches(schedule).filter((match) => !findMatch(result, match));
 }

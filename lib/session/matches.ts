@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/lib/durations';
 import type { Match, MatchPosition, PlayerKey, Round, RunningMatch, Schedule } from './types';
 
 export type Positioned<Item extends Match> = Item & MatchPosition;
@@ -33,5 +34,5 @@ export function countCourtsInUse({ rounds }: Schedule): number {
 
 /** Returns the deadline of match, or undefined when timerMinutes is 0. */
 export function getDeadline(match: RunningMatch, timerMinutes: number): number | undefined {
-  return timerMinutes > 0 ? match.startedAt + timerMinutes * 60_000 : undefined;
+  return timerMinutes > 0 ? match.startedAt + timerMinutes * MINUTE_MS : undefined;
 }

@@ -46,7 +46,7 @@ export function listSwappablePlayers(
   );
 }
 
-/** Exchanges two players in one round; one who leaves a match rests. Returns schedule if they cannot swap. */
+/** Exchanges two players in one round; one who comes off rests, unless they have left. Returns schedule if they cannot swap. */
 export function swapPlayers(schedule: Schedule, roundIndex: number, pair: PlayerPair): Schedule {
   if (!canSwapPlayers(schedule, roundIndex, pair)) return schedule;
   const round = schedule.rounds[roundIndex];
@@ -54,7 +54,8 @@ export function swapPlayers(schedule: Schedule, roundIndex: number, pair: Player
   const swapKey = (key: PlayerKey): PlayerKey => (key === first ? second : key === second ? first : key);
   const swapTeam = ([left, right]: PlayerPair): PlayerPair => [swapKey(left), swapKey(right)];
   const isOutsidePair = (key: PlayerKey): boolean => !pair.includes(key);
-  const newResters = pair.filter((key) => !findPlayerMatch(round, swapKey(key)));
+  const activeKeys = listActivePlayers(schedule).map((player) => player.key);
+  const newResters = pair.filter((key) => activeKeys.includes(key) && !findPlayerMatch(round, swapKey(key)));
   return replaceRound(schedule, roundIndex, {
     matches: round.matches.map((match) => ({
       ...match,

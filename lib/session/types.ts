@@ -63,3 +63,5 @@ export type Schedule = ScheduleSettings & {
   createdAt: number;
   rounds: Round[];
 };
+
+export type PairLists = Pick<ScheduleSettings, 'fixedPairs' | 'separatedPairs'>;

@@ -8,3 +8,5 @@ export const durations = { short: 120, medium: 220, long: 320 } as const;
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const ENDED_OPACITY = 0.4;
+/** The longest time between the two presses of a double tap, as Android defines it. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;

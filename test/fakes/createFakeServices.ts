@@ -16,6 +16,7 @@ export function createFakeServices() {
     adSlot: createFakeAdSlot(),
     exporter: createFakeExporter(),
     weather: createFakeWeatherServices(),
+    screenReader: { focusView: jest.fn() },
   } satisfies Services;
 }
 

@@ -48,6 +48,13 @@ test('a name that is already playing is refused by name, and the text stays', as
   expect(screen.getByDisplayValue('AIKO')).toBeOnTheScreen();
 });
 
+test('closing the sheet asks before it drops a typed name', async () => {
+  await openPlayersSheet();
+  await enterText('Add a late arrival', 'Zoe');
+  await press('Close');
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
 test('a player who left is gone from the unstarted rounds', async () => {
   await openPlayersSheet();
   await press('Aiko has left');
@@ -131,6 +138,34 @@ test.each([
   await press(controlName);
   await press('Undo');
   expect(readStoredSchedule(services)).toEqual(schedule);
+});
+
+test('a departure that cancels a match says so first', async () => {
+  const { schedule } = await openPlayersSheet({ playerCount: 8, runningCourtIndexes: [0] });
+  await press(`${getPlayerLabels(schedule.players)[schedule.rounds[1].matches[1].teamA[0]]} has left`);
+  expect(screen.getByText(/the match on court 2 in round 2 is cancelled/)).toBeOnTheScreen();
+});
+
+test('a departure from a pending match names the rester who steps in', async () => {
+  const { schedule } = await openPlayersSheet({ runningCourtIndexes: [0] });
+  const labels = getPlayerLabels(schedule.players);
+  const { matches, resting } = schedule.rounds[1];
+  const name = labels[matches[1].teamA[0]];
+  await press(`${name} has left`);
+  expect(screen.getByText(`${name} has left. ${labels[resting[0]]} steps in.`)).toBeOnTheScreen();
+});
+
+test('a departure during a sit-out offers fewer courts for that round', async () => {
+  await openPlayersSheet();
+  await press('Aiko sits out the next round');
+  await press('Ben has left');
+  expect(screen.getByText(/leaves 7 players for the next round, enough for 1 court/)).toBeOnTheScreen();
+});
+
+test('an arrival after the last round has started is told to add a round', async () => {
+  await openPlayersSheet({ doneRoundCount: 4 });
+  await press('Add Jo');
+  expect(screen.getByText('Jo added. Add a round to play on.')).toBeOnTheScreen();
 });
 
 test('two players swap in a pending round', async () => {

@@ -38,7 +38,7 @@ const actions = {
   async replan(choice: number) {
     await press('Players');
     await pressAny(/^Add player|has left$|^Bring back|sits out|^Add a round|^Remove an/, choice);
-    await pressAny(/^Use \d court/);
+    await pressAny(/^Use \d court|^Mark as left/);
     await press('Close');
   },
   async regenerate(choice: number) {

@@ -5,7 +5,9 @@ import { BackHandler, Platform } from 'react-native';
 import { RestingCell } from '@/components/grid/RestingCell';
 import { createSampleSchedule } from '@/dev/sampleData';
 import { getScheduleValues } from '@/dev/storedValues';
+import { HOUR_MS } from '@/lib/durations';
 import { listMatches } from '@/lib/session/matches';
+import { runPlanning } from '@/store/usePlanningStore';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { launchApp, restartApp } from '@/test/support/launchApp';
 import { launchSchedule, readStoredSchedule } from '@/test/support/launchSchedule';
@@ -17,7 +19,6 @@ jest.mock('@/components/grid/RestingCell', () => ({
   RestingCell: jest.fn(jest.requireActual('@/components/grid/RestingCell').RestingCell),
 }));
 
-const HOUR_MS = 3_600_000;
 const THREE_COURTS = { playerCount: 14, courtCount: 3, roundCount: 4 };
 const TWO_COURTS = { roundCount: 4 };
 
@@ -224,6 +225,31 @@ describe('Regenerate', () => {
   });
 });
 
+test("a sheet takes the screen reader's focus", async () => {
+  const { services } = await launchSchedule(TWO_COURTS);
+  await press('More');
+  expect(services.screenReader.focusView).toHaveBeenCalledTimes(1);
+});
+
+test('a search that takes a while shows its progress', async () => {
+  await launchSchedule(TWO_COURTS);
+  act(
+    () =>
+      void runPlanning(
+        ({ onProgress }) =>
+          new Promise((resolve) => {
+            onProgress?.(0.4);
+            setTimeout(resolve, 1000);
+          }),
+      ),
+  );
+  await advanceTime(200);
+  expect(screen.getByRole('progressbar', { name: 'Finding fair matches' })).toHaveAccessibilityValue({
+    now: 40,
+  });
+  await advanceTime(1000);
+});
+
 describe('scores', () => {
   const KEEPING_SCORES = { ...TWO_COURTS, keepScores: true, start1234: true, runningCourtIndexes: [0] };
 
@@ -252,6 +278,28 @@ describe('scores', () => {
     await enterText('Aiko · Ben', '6-4');
     expect(screen.getByText('Enter a whole number from 0 to 99.')).toBeOnTheScreen();
     expect(getControl('Save')).toBeDisabled();
+  });
+
+  test('End and start asks for the score of each match that it ends', async () => {
+    await launchSchedule({ ...KEEPING_SCORES, runningCourtIndexes: [0, 1] });
+    await press('Start all, round 2');
+    await press('End and start');
+    await press('Skip');
+    expect(screen.getByText('Round 1 · Court 2')).toBeOnTheScreen();
+  });
+
+  test('an untouched entry cannot be saved as a draw', async () => {
+    await launchSchedule(KEEPING_SCORES);
+    await press('End round 1, court 1');
+    expect(getControl('Save')).toBeDisabled();
+  });
+
+  test('closing the entry keeps a typed score', async () => {
+    await launchSchedule(KEEPING_SCORES);
+    await press('End round 1, court 1');
+    await enterText('Aiko · Ben', '6');
+    await press('Close');
+    expect(getControl('Edit score 6–0 for round 1, court 1')).toBeOnTheScreen();
   });
 
   test('Undo of End closes the score entry', async () => {

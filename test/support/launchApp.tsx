@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { writeStoredValues, type StoredValues } from '@/dev/storedValues';
@@ -7,7 +7,11 @@ import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeSe
 import { advanceTime } from './userActions';
 
 // Test data is planned with the real generator, which needs real timers; renderRouter installs fake ones.
-afterEach(() => void jest.useRealTimers());
+afterEach(() => {
+  // Unmounting first keeps the timers that it starts fake, so that none outlives the test.
+  cleanup();
+  jest.useRealTimers();
+});
 
 type LaunchOptions = { route?: string; stored?: StoredValues; services?: FakeServices };
 

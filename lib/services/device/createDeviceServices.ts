@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '@/lib/services/Services';
 import { createDeviceExporter } from './createDeviceExporter';
 import { createDeviceNotifier } from './createDeviceNotifier';
+import { createDeviceScreenReader } from './createDeviceScreenReader';
 import { createDeviceWeatherServices } from './createDeviceWeatherServices';
 import { createDeviceWidgetBridge } from './createDeviceWidgetBridge';
 import { createStubAdSlot } from './createStubAdSlot';
@@ -16,5 +17,6 @@ export function createDeviceServices(): Services {
     adSlot: createStubAdSlot(),
     exporter: createDeviceExporter(),
     weather: createDeviceWeatherServices(),
+    screenReader: createDeviceScreenReader(),
   };
 }

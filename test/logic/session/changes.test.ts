@@ -2,11 +2,12 @@ import { describe, expect, test } from 'vitest';
 import { createSampleSchedule } from '@/dev/sampleData';
 import { checkChange } from '@/lib/session/checkChange';
 import { getRelaxations } from '@/lib/session/getRelaxations';
-import { findPlayerMatch, listMatchPlayers } from '@/lib/session/matches';
+import { findPlayerMatch, listMatches, listMatchPlayers } from '@/lib/session/matches';
 import { createNumberedPlayer } from '@/lib/session/players';
 import { regenerateSchedule } from '@/lib/session/regenerateSchedule';
 import type { SessionChange } from '@/lib/session/SessionChange';
 import { listSwappablePlayers, swapPlayers } from '@/lib/session/swapPlayers';
+import type { PairLists, Schedule } from '@/lib/session/types';
 import { applyChanges, CONTEXT, countRests, isPresent, playRounds } from './sessionHelpers';
 
 const createSchedule: typeof createSampleSchedule = (options) =>
@@ -102,8 +103,15 @@ describe('a sit-out', () => {
     expect((await applyChanges(before, sitOut(key))).rounds[1].resting).toContain(key);
   });
 
+  test('of a player who rests anyway keeps the planned matches', async () => {
+    const before = await createSchedule();
+    const { rounds } = await applyChanges(before, sitOut(before.rounds[0].resting[0]));
+    expect(rounds.map((round) => round.matches)).toEqual(before.rounds.map((round) => round.matches));
+  });
+
   test('counts as the rest of that player', async () => {
-    const { rounds, players } = await applyChanges(await createSchedule(), sitOut('#3'));
+    const before = await createSchedule();
+    const { rounds, players } = await applyChanges(before, sitOut(before.rounds[0].matches[0].teamA[0]));
     expect(players.map(({ key }) => countRests(rounds, key))).toEqual(Array(10).fill(2));
   });
 
@@ -133,6 +141,35 @@ test.each([
   ['noUnstartedRound', { roundCount: 2, doneRoundCount: 2 }, { kind: 'removeRound' }],
 ] as const)('checkChange refuses with %s for %j', async (reason, options, change) => {
   expect(checkChange(await createSchedule(options), change)).toEqual({ kind: 'refused', reason });
+});
+
+describe('a late arrival with remembered pairs', async () => {
+  const schedule = await createSchedule({ playerCount: 9, doneRoundCount: 1, fixedPairs: [['#1', '#2']] });
+  const addWithPairs = (pairs: Partial<PairLists>) =>
+    applyChanges(schedule, {
+      kind: 'addPlayer',
+      player: createNumberedPlayer(10),
+      rememberedPairs: { fixedPairs: [], separatedPairs: [], ...pairs },
+    });
+  const listPartners = (result: Schedule) =>
+    listMatches(result)
+      .flatMap(({ teamA, teamB }) => [teamA, teamB])
+      .filter((team) => team.includes('#10'))
+      .flatMap((team) => team.filter((key) => key !== '#10'));
+
+  test('joins the fixed partner', async () => {
+    expect(new Set(listPartners(await addWithPairs({ fixedPairs: [['#3', '#10']] })))).toEqual(
+      new Set(['#3']),
+    );
+  });
+
+  test('is kept apart', async () => {
+    expect(listPartners(await addWithPairs({ separatedPairs: [['#3', '#10']] }))).not.toContain('#3');
+  });
+
+  test('does not take a player from another fixed pair', async () => {
+    expect((await addWithPairs({ fixedPairs: [['#1', '#10']] })).fixedPairs).toEqual([['#1', '#2']]);
+  });
 });
 
 test('adding a round keeps the rounds that were planned', async () => {
@@ -167,6 +204,12 @@ describe('a swap', async () => {
       matches: [{ ...matches[0], teamA: [resting[0], partner] }, matches[1]],
       resting: [injuredKey],
     });
+  });
+
+  test('does not count a rest for a replaced player who has left', async () => {
+    const [key] = matches[0].teamA;
+    const swapped = swapPlayers(await applyChanges(schedule, removePlayer(key)), 0, [key, resting[0]]);
+    expect(swapped.rounds[0].resting).toEqual([]);
   });
 
   test('offers only resters for a player of a running match', () => {
