@@ -51,6 +51,7 @@ export const scheduleScenarios: Scenario[] = [
       };
     },
   },
+  createScheduleScenario('two-full-courts', { playerCount: 8, start1234: true }),
   createScheduleScenario('one-court', { ...RUNNING, playerCount: 10, courtCount: 1 }),
   createScheduleScenario('overtime', { ...RUNNING, playerCount: 13, courtCount: 3, timerMinutes: 5 }),
   createScheduleScenario('repeated-matches', {

@@ -27,6 +27,14 @@ const COURTSIDE_SCENARIOS = [
   'japanese-names',
 ];
 
+/** Ends a time slice at every step of the search, and waits 100 ms before the next. */
+const SLOW_SEARCH_SCRIPT = `{
+  let time = performance.now();
+  performance.now = () => (time += 20);
+  const setRealTimeout = setTimeout;
+  setTimeout = (callback, delayMs) => setRealTimeout(callback, delayMs || 100);
+}`;
+
 /** Returns a screenshot of scenario after pressing the controls that listNames returns, in order. */
 function pressInOrder(name: string, scenario: string, listNames: (t: Preview['t']) => string[]): Screenshot {
   return {
@@ -69,6 +77,15 @@ export const scheduleScreenshots: Screenshot[] = [
     t('players.title'),
     t('players.leaveLabel', { name: 'Ben' }),
   ]),
+  {
+    name: 'players-cancelled-match',
+    scenario: 'two-full-courts',
+    prepare: async ({ t, press }) => {
+      await press(t('schedule.startLabel', { round: 1, court: 2 }));
+      await press(t('players.title'));
+      await press(t('players.leaveLabel', { name: 'Aiko' }));
+    },
+  },
   pressInOrder('players-court-offer', 'overtime', (t) => [
     t('players.title'),
     t('players.leaveLabel', { name: 'Aiko' }),
@@ -79,8 +96,8 @@ export const scheduleScreenshots: Screenshot[] = [
     scenario: 'largest-schedule',
     prepare: async ({ page, t, press }) => {
       await press(t('players.title'));
-      // A desktop finishes the search too soon to show progress. A fast clock makes it yield at every step.
-      await page.evaluate('{ let time = performance.now(); performance.now = () => (time += 20); }');
+      // A desktop finishes the search too soon to show progress.
+      await page.evaluate(SLOW_SEARCH_SCRIPT);
       await page.getByLabel(t('players.leaveLabel', { name: 'Aiko' })).click();
       await page.getByText(t('schedule.planning')).waitFor();
     },
