@@ -55,11 +55,11 @@ export function CourtCard({ schedule, match, layout, actions }: CourtCardProps):
       <Card style={styles.card}>
         <View style={[styles.header, { minHeight: 1.15 * layout.timerFontSize }]}>
           <View style={styles.title}>
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" maxFontSizeMultiplier={1.3} color="textSecondary">
               {t('common.court', { number: courtIndex + 1 })}
             </Text>
             {roundIndex !== getCurrentRoundIndex(schedule) && (
-              <Text variant="label" color="accentText">
+              <Text variant="label" maxFontSizeMultiplier={1.3} color="accentText">
                 {t('common.round', { number: roundIndex + 1 })}
               </Text>
             )}
@@ -67,7 +67,11 @@ export function CourtCard({ schedule, match, layout, actions }: CourtCardProps):
           {match.state === 'running' && (
             <MatchTimer match={match} timerMinutes={schedule.timerMinutes} fontSize={layout.timerFontSize} />
           )}
-          {match.state === 'done' && <Text variant="heading">{t('schedule.done')}</Text>}
+          {match.state === 'done' && (
+            <Text variant="heading" allowFontScaling={false}>
+              {t('schedule.done')}
+            </Text>
+          )}
           <MatchButton
             match={match}
             roundIndex={roundIndex}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SessionSummary } from '@/components/tally/SessionSummary';
 import { getRelaxations } from '@/lib/session/getRelaxations';
@@ -12,6 +12,8 @@ import { RoundRow } from './RoundRow';
 
 /** Lets the ended cell fade before the list moves. */
 const FOLLOW_DELAY_MS = 400;
+/** From this window height, the round before the current one stays in view too. */
+const MIN_HEIGHT_FOR_TWO_ROUNDS = 700;
 /** Room to scroll the last row above a toast. */
 const END_PADDING = 72;
 
@@ -23,8 +25,9 @@ export function RoundList({ schedule }: RoundListProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const relaxations = useMemo(() => getRelaxations(schedule), [schedule]);
   const currentIndex = isFinished(schedule) ? undefined : getCurrentRoundIndex(schedule);
-  // The round before the current one stays in view, for its scores.
-  const topIndex = Math.max(0, (currentIndex ?? 0) - 1);
+  const { height, fontScale } = useWindowDimensions();
+  const previousRoundCount = height / fontScale >= MIN_HEIGHT_FOR_TWO_ROUNDS ? 1 : 0;
+  const topIndex = Math.max(0, (currentIndex ?? 0) - previousRoundCount);
   const [initialIndex] = useState(topIndex);
   const followedIndex = useRef(currentIndex);
 

@@ -31,7 +31,7 @@ export function ToastView({ toast }: ToastViewProps): ReactElement {
   return (
     <View style={[styles.toast, isError && styles.error]}>
       {isError && <Icon name="alert-circle" color="danger" />}
-      <Text variant="captionStrong" style={styles.message}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.message}>
         {message}
       </Text>
       {action && (

@@ -29,7 +29,7 @@ export function ActionRow({
     >
       <Row {...rowProps} color={isDisabled ? 'textSecondary' : rowProps.color}>
         {value !== undefined && (
-          <Text variant="caption" color="textSecondary" style={styles.value}>
+          <Text variant="caption" maxFontSizeMultiplier={1.2} color="textSecondary" style={styles.value}>
             {value}
           </Text>
         )}

@@ -20,7 +20,7 @@ export function Notice({ message, icon = 'warning', tone = 'warning', action }: 
   return (
     <View style={[styles.notice, styles[tone]]}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="caption" style={styles.message}>
+      <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.message}>
         {message}
       </Text>
       {action && <TextButton {...action} color={color} />}

@@ -37,6 +37,8 @@ export function SegmentedControl<Value>({
               color={isSelected ? 'accentText' : 'textSecondary'}
               isCentered
               maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </Text>

@@ -11,7 +11,7 @@ export function Statistic({ value, label }: StatisticProps): ReactElement {
       <Text variant="number" isCentered numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {value}
       </Text>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text variant="caption" maxFontSizeMultiplier={1.4} color="textSecondary" isCentered>
         {label}
       </Text>
     </View>
