@@ -42,7 +42,7 @@ export function CourtSelector({ playerCount, value, onChange }: CourtSelectorPro
             <Text variant="number" color={isSelected ? 'accentText' : numberColor}>
               {courtCount}
             </Text>
-            <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.3}>
               {description}
             </Text>
           </Touchable>
