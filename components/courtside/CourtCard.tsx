@@ -32,7 +32,7 @@ export function CourtCard({ schedule, match, layout, actions }: CourtCardProps):
   const nameSize = { fontSize: layout.nameFontSize, lineHeight: 1.2 * layout.nameFontSize };
 
   const renderTeam = (team: PlayerPair, color: ColorName): ReactElement => (
-    <View style={styles.team}>
+    <View style={[styles.team, !layout.areNamesStacked && styles.inlineTeam]}>
       {team.map((key) => (
         <Text
           key={key}
@@ -103,4 +103,5 @@ const useStyles = createThemedStyles((colors) => ({
   button: { minWidth: 76 },
   court: { flexGrow: 1, flexDirection: 'row', borderRadius: radii.sm, backgroundColor: colors.secondarySoft },
   team: { flex: 1, justifyContent: 'space-evenly', padding: spacing.sm },
+  inlineTeam: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 0 },
 }));

@@ -29,10 +29,11 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
   const { actions, matchSheets } = useMatchActions(schedule);
   const matches = listCourtMatches(schedule);
   const [currentRound, nextRound] = schedule.rounds.slice(getCurrentRoundIndex(schedule));
+  const { players, mode } = schedule;
   const safeHeight = height - insets.top - insets.bottom;
   const layout = useMemo(
-    () => getCourtsideLayout(schedule.players, matches.length, width, safeHeight),
-    [schedule.players, matches.length, width, safeHeight],
+    () => getCourtsideLayout({ players, mode, courtCount: matches.length, width, height: safeHeight }),
+    [players, mode, matches.length, width, safeHeight],
   );
 
   return (

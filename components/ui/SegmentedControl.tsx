@@ -36,9 +36,7 @@ export function SegmentedControl<Value>({
               variant="captionStrong"
               color={isSelected ? 'accentText' : 'textSecondary'}
               isCentered
-              maxFontSizeMultiplier={1.5}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
             >
               {option.label}
             </Text>

@@ -1,5 +1,5 @@
 import type { PlayerLabels } from '@/lib/session/players';
-import type { PlayerRef } from '@/lib/session/types';
+import type { Schedule } from '@/lib/session/types';
 import { estimateTextWidth } from './estimateTextWidth';
 import { getShortLabels } from './getShortLabels';
 
@@ -12,30 +12,44 @@ const CARD_FIXED_HEIGHT = 84;
 const ROOMY_COURT_HEIGHT = 140;
 const MIN_NAME_FONT_SIZE = 22;
 const MAX_NAME_FONT_SIZE = 72;
-/** A court holds two lines of names, with their line height and some air. */
-const COURT_HEIGHT_IN_EM = 2.9;
+const NUMERAL_GAP_IN_EM = 0.8;
+/** The height of a line of names, with some air around it. */
+const LINE_HEIGHT_IN_EM = 1.45;
 
-export type CourtsideLayout = { nameFontSize: number; timerFontSize: number; labels: PlayerLabels };
+export type CourtsideLayout = {
+  nameFontSize: number;
+  timerFontSize: number;
+  /** False when a team's numerals share a line, which lets them be larger. */
+  areNamesStacked: boolean;
+  labels: PlayerLabels;
+};
+
+type CourtsideLayoutInput = Pick<Schedule, 'players' | 'mode'> & {
+  courtCount: number;
+  width: number;
+  height: number;
+};
 
 /** Returns the largest type with which courtCount courts fit an area of width × height. */
-export function getCourtsideLayout(
-  players: readonly PlayerRef[],
-  courtCount: number,
-  width: number,
-  height: number,
-): CourtsideLayout {
+export function getCourtsideLayout({
+  players,
+  mode,
+  courtCount,
+  width,
+  height,
+}: CourtsideLayoutInput): CourtsideLayout {
+  const areNamesStacked = mode === 'name' || courtCount === 1;
   const teamWidth = (width - HORIZONTAL_INSET) / 2;
   const courtHeight = (height - FIXED_HEIGHT) / courtCount - CARD_FIXED_HEIGHT;
   const widestLabel = Math.max(...players.map((player) => estimateTextWidth(player.label)));
-  const fittingFontSize = Math.min(
-    teamWidth / widestLabel,
-    courtHeight / COURT_HEIGHT_IN_EM,
-    MAX_NAME_FONT_SIZE,
-  );
+  const widthInEm = areNamesStacked ? widestLabel : 2 * widestLabel + NUMERAL_GAP_IN_EM;
+  const heightInEm = (areNamesStacked ? 2 : 1) * LINE_HEIGHT_IN_EM;
+  const fittingFontSize = Math.min(teamWidth / widthInEm, courtHeight / heightInEm, MAX_NAME_FONT_SIZE);
   const nameFontSize = Math.max(MIN_NAME_FONT_SIZE, Math.floor(fittingFontSize));
   return {
     nameFontSize,
     timerFontSize: courtHeight > ROOMY_COURT_HEIGHT ? 60 : 42,
+    areNamesStacked,
     labels: getShortLabels(players, teamWidth / nameFontSize),
   };
 }

@@ -95,6 +95,7 @@ export const scheduleScreenshots: Screenshot[] = [
     name: 'players-planning',
     scenario: 'largest-schedule',
     prepare: async ({ page, t, press }) => {
+      await press(t('schedule.startAllLabel', { round: 1 }));
       await press(t('players.title'));
       // A desktop finishes the search too soon to show progress.
       await page.evaluate(SLOW_SEARCH_SCRIPT);
