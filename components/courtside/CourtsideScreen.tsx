@@ -11,8 +11,8 @@ import { SessionSummary } from '@/components/tally/SessionSummary';
 import { Screen } from '@/components/ui/Screen';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
 import { getCourtsideLayout } from '@/lib/layout/getCourtsideLayout';
-import { getCurrentRoundIndex, isFinished, listCourtMatches } from '@/lib/session/progress';
-import { listFreePlayers } from '@/lib/session/swapPlayers';
+import { getSessionStatus } from '@/lib/session/getSessionStatus';
+import { listCourtMatches } from '@/lib/session/progress';
 import type { Schedule } from '@/lib/session/types';
 import { spacing } from '@/lib/theme/tokens';
 import { CourtCard } from './CourtCard';
@@ -28,13 +28,14 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
   const insets = useSafeAreaInsets();
   const { actions, matchSheets } = useMatchActions(schedule);
   const matches = listCourtMatches(schedule);
-  const [currentRound, nextRound] = schedule.rounds.slice(getCurrentRoundIndex(schedule));
   const { players, mode } = schedule;
   const safeHeight = height - insets.top - insets.bottom;
   const layout = useMemo(
     () => getCourtsideLayout({ players, mode, courtCount: matches.length, width, height: safeHeight }),
     [players, mode, matches.length, width, safeHeight],
   );
+  const status = getSessionStatus(schedule, layout.labels);
+  const nextRound = schedule.rounds.at(status.roundIndex + 1);
 
   return (
     <>
@@ -48,7 +49,7 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
           />
         }
       >
-        {isFinished(schedule) ? (
+        {status.isFinished ? (
           <SessionSummary schedule={schedule} />
         ) : (
           <View style={styles.courts}>
@@ -63,17 +64,11 @@ export function CourtsideScreen({ schedule }: CourtsideScreenProps): ReactElemen
               />
             ))}
             <View style={styles.resting}>
-              <RestingNames
-                title={t('schedule.resting')}
-                playerKeys={listFreePlayers(schedule, currentRound)}
-                labels={layout.labels}
-                color="text"
-              />
+              <RestingNames title={t('schedule.resting')} labels={status.restingLabels} color="text" />
               {nextRound && (
                 <RestingNames
                   title={t('schedule.restingNext')}
-                  playerKeys={listFreePlayers(schedule, nextRound)}
-                  labels={layout.labels}
+                  labels={status.nextRestingLabels}
                   color="textSecondary"
                 />
               )}

@@ -1,26 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatNames } from '@/components/match/describeMatch';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/i18n/LanguageContext';
-import type { PlayerLabels } from '@/lib/session/players';
-import type { PlayerKey } from '@/lib/session/types';
 import type { ColorName } from '@/lib/theme/colors';
 import { spacing } from '@/lib/theme/tokens';
 
 type RestingNamesProps = {
   title: string;
-  playerKeys: readonly PlayerKey[];
-  labels: PlayerLabels;
+  labels: readonly string[];
   color: ColorName;
 };
 
 /** Each name is its own text, so that a line never breaks inside one. */
-export function RestingNames({ title, playerKeys, labels, color }: RestingNamesProps): ReactElement {
+export function RestingNames({ title, labels, color }: RestingNamesProps): ReactElement {
   const { t } = useTranslation();
-  const names = playerKeys.length > 0 ? playerKeys.map((key) => labels[key]) : [t('schedule.nobody')];
+  const names = labels.length > 0 ? labels : [t('schedule.nobody')];
   return (
-    <View accessible aria-label={`${title}: ${formatNames(t, playerKeys, labels)}`} style={styles.column}>
+    <View accessible aria-label={`${title}: ${names.join(t('common.listSeparator'))}`} style={styles.column}>
       <Text variant="label" color="textSecondary">
         {title}
       </Text>
@@ -37,5 +33,5 @@ export function RestingNames({ title, playerKeys, labels, color }: RestingNamesP
 
 const styles = StyleSheet.create({
   column: { flex: 1 },
-  names: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

@@ -1,6 +1,6 @@
-import { getPlayerLabels } from './players';
+import { getPlayerLabels, listActivePlayers } from './players';
 import { getCurrentRoundIndex, getProgress, isFinished, listCourtMatches } from './progress';
-import type { MatchPosition, PlayerKey, Schedule } from './types';
+import type { MatchPosition, PlayerKey, Round, Schedule } from './types';
 
 export type CourtStatus = MatchPosition & {
   teamALabels: string[];
@@ -16,16 +16,22 @@ export type SessionStatus = {
   isFinished: boolean;
   /** In court order. */
   courts: CourtStatus[];
-  /** The resters of the current round. */
+  /** The resters of the current round, without those who have left. */
   restingLabels: string[];
   /** The resters of the round after the current one. Empty in the last round. */
   nextRestingLabels: string[];
 };
 
-export function getSessionStatus(schedule: Schedule): SessionStatus {
+/** labels defaults to the full names. */
+export function getSessionStatus(
+  schedule: Schedule,
+  labels = getPlayerLabels(schedule.players),
+): SessionStatus {
   const roundIndex = getCurrentRoundIndex(schedule);
-  const labels = getPlayerLabels(schedule.players);
-  const listLabels = (keys: readonly PlayerKey[] = []): string[] => keys.map((key) => labels[key]);
+  const listLabels = (keys: readonly PlayerKey[]): string[] => keys.map((key) => labels[key]);
+  const activeKeys = listActivePlayers(schedule).map((player) => player.key);
+  const listRestingLabels = (round: Round | undefined): string[] =>
+    listLabels(round?.resting.filter((key) => activeKeys.includes(key)) ?? []);
   const courts = listCourtMatches(schedule).map((match): CourtStatus => {
     const court = {
       roundIndex: match.roundIndex,
@@ -42,7 +48,7 @@ export function getSessionStatus(schedule: Schedule): SessionStatus {
     ...getProgress(schedule),
     isFinished: isFinished(schedule),
     courts,
-    restingLabels: listLabels(schedule.rounds[roundIndex].resting),
-    nextRestingLabels: listLabels(schedule.rounds.at(roundIndex + 1)?.resting),
+    restingLabels: listRestingLabels(schedule.rounds[roundIndex]),
+    nextRestingLabels: listRestingLabels(schedule.rounds.at(roundIndex + 1)),
   };
 }

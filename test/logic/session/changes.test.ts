@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createSampleSchedule } from '@/dev/sampleData';
 import { checkChange } from '@/lib/session/checkChange';
 import { getRelaxations } from '@/lib/session/getRelaxations';
+import { getSessionStatus } from '@/lib/session/getSessionStatus';
 import { findPlayerMatch, listMatches, listMatchPlayers } from '@/lib/session/matches';
 import { createNumberedPlayer } from '@/lib/session/players';
 import { regenerateSchedule } from '@/lib/session/regenerateSchedule';
@@ -170,6 +171,12 @@ describe('a late arrival with remembered pairs', async () => {
   test('does not take a player from another fixed pair', async () => {
     expect((await addWithPairs({ fixedPairs: [['#1', '#10']] })).fixedPairs).toEqual([['#1', '#2']]);
   });
+});
+
+test('the status does not list a rester who has left', async () => {
+  const before = await createSchedule({ playerCount: 9, runningCourtIndexes: [0, 1] });
+  const after = await applyChanges(before, removePlayer(before.rounds[0].resting[0]));
+  expect(getSessionStatus(after).restingLabels).toEqual([]);
 });
 
 test('adding a round keeps the rounds that were planned', async () => {
