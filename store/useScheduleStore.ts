@@ -7,7 +7,7 @@ import { getRepository } from './repository';
 import { scheduleSchema } from './scheduleSchema';
 import { useToastStore } from './useToastStore';
 
-/** Keeps the largest possible history within the 6 MB that AsyncStorage allows on Android. */
+/** This many 30-round schedules of 20 players fit the 6 MB that AsyncStorage allows on Android. */
 export const MAX_EARLIER_SCHEDULE_COUNT = 200;
 
 type ScheduleState = {

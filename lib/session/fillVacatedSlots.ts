@@ -42,14 +42,14 @@ function findSubstitute(
     .at(0)?.key;
 }
 
-/** Returns round without the match of key, whose players then rest. */
+/** Returns round without the match of key, whose other players then rest. */
 function cancelMatch(round: Round, key: PlayerKey): Round {
   const match = findPlayerMatch(round, key);
   if (!match) return round;
   return {
     ...round,
     matches: round.matches.filter((item) => item !== match),
-    resting: [...round.resting, ...listMatchPlayers(match)],
+    resting: [...round.resting, ...listMatchPlayers(match).filter((item) => item !== key)],
   };
 }
 
@@ -62,11 +62,9 @@ export function fillVacatedSlots(schedule: Schedule, vacatingKey: PlayerKey): Sc
   for (const [roundIndex, round] of schedule.rounds.entries()) {
     if (!isRoundStarted(round) || findPlayerMatch(round, vacatingKey)?.state !== 'pending') continue;
     const substitute = findSubstitute(result, roundIndex, vacatingKey);
-    const newRound = substitute
-      ? swapPlayers(result, roundIndex, [vacatingKey, substitute]).rounds[roundIndex]
-      : cancelMatch(round, vacatingKey);
-    const resting = newRound.resting.filter((key) => key !== vacatingKey);
-    result = replaceRound(result, roundIndex, { ...newRound, resting });
+    result = substitute
+      ? swapPlayers(result, roundIndex, [vacatingKey, substitute])
+      : replaceRound(result, roundIndex, cancelMatch(round, vacatingKey));
   }
   return result;
 }

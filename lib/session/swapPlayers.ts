@@ -46,7 +46,10 @@ export function listSwappablePlayers(
   );
 }
 
-/** Exchanges two players in one round; one who comes off rests, unless they have left. Returns schedule if they cannot swap. */
+/**
+ * Exchanges two players in one round. One who comes off rests, unless they have left.
+ * Returns schedule itself when they cannot swap.
+ */
 export function swapPlayers(schedule: Schedule, roundIndex: number, pair: PlayerPair): Schedule {
   if (!canSwapPlayers(schedule, roundIndex, pair)) return schedule;
   const round = schedule.rounds[roundIndex];
